@@ -1,0 +1,36 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+export const PROJECT_ROOT = path.resolve(__dirname, '../..');
+
+/** Resolves `projectPath`, a POSIX path relative to the project root, to an absolute path. */
+export function resolveProjectPath(projectPath: string): string {
+  return path.resolve(PROJECT_ROOT, projectPath);
+}
+
+/**
+ * Lists the files below `directory` whose name ends with `extension`, as sorted POSIX paths
+ * relative to `directory`. Returns an empty array when `directory` does not exist.
+ */
+export function listFiles(directory: string, extension: string): string[] {
+  const absoluteDirectory = resolveProjectPath(directory);
+  if (!fs.existsSync(absoluteDirectory)) return [];
+  return fs
+    .readdirSync(absoluteDirectory, { recursive: true, encoding: 'utf8' })
+    .filter((file) => file.endsWith(extension))
+    .map((file) => file.split(path.sep).join('/'))
+    .sort();
+}
+
+export function readTextFile(projectPath: string): string {
+  return fs.readFileSync(resolveProjectPath(projectPath), 'utf8');
+}
+
+/** Writes through a rename, so that a running bundler never reads a partial file. */
+export function writeFileAtomically(projectPath: string, content: string | Uint8Array): void {
+  const absolutePath = resolveProjectPath(projectPath);
+  const temporaryPath = `${absolutePath}.${process.pid}.tmp`;
+  fs.mkdirSync(path.dirname(absolutePath), { recursive: true });
+  fs.writeFileSync(temporaryPath, content);
+  fs.renameSync(temporaryPath, absolutePath);
+}
