@@ -1,0 +1,52 @@
+import type { ChildRecord, RecordChange } from '@/domain/progress/childRecord';
+import type { Attempt } from '@/domain/schemas/attempt';
+import type { Draft } from '@/domain/schemas/draft';
+import type { Feedback } from '@/domain/schemas/feedback';
+import type { Notice } from '@/domain/schemas/notice';
+import type { ChildProfile } from '@/domain/schemas/profile';
+import type { Settings } from '@/domain/schemas/settings';
+import type { CustomStation } from '@/domain/schemas/station';
+
+/**
+ * All persistent data. Calls run one at a time, in call order, and each is atomic. A read returns
+ * the stored value or null; a failed write rejects with `StorageWriteError`. An unreadable value
+ * reads as absent, is preserved, and is listed by `getUnreadableKeys`.
+ */
+export interface Repository {
+  /** Runs the migrations and completes or rolls back an interrupted transaction. */
+  open(): Promise<void>;
+  getUnreadableKeys(): Promise<string[]>;
+
+  getSettings(): Promise<Settings | null>;
+  saveSettings(settings: Settings): Promise<void>;
+
+  /** Returns the profiles in creation order. */
+  getProfiles(): Promise<ChildProfile[]>;
+  saveProfile(profile: ChildProfile): Promise<void>;
+  /** Also deletes the child's record and attempts. */
+  deleteProfile(childId: string): Promise<void>;
+
+  getChildRecord(childId: string): Promise<ChildRecord | null>;
+  /** Reads no history. Ignores a repeated attempt id and a deleted child, so a retry is safe. */
+  updateChildRecord(childId: string, change: RecordChange): Promise<void>;
+  /** Reads the child's whole history, oldest first. */
+  getAttempts(childId: string): Promise<Attempt[]>;
+  /** Deletes the child's attempts and progress at the station, and rebuilds the summary. */
+  resetStation(childId: string, stationId: string): Promise<void>;
+
+  /** Returns the custom stations in creation order. */
+  getCustomStations(): Promise<CustomStation[]>;
+  saveCustomStation(customStation: CustomStation): Promise<void>;
+  /** Also deletes the station's drafts, and every child's attempts and progress at it. */
+  deleteCustomStation(stationId: string): Promise<void>;
+
+  getDrafts(): Promise<Draft[]>;
+  saveDraft(draft: Draft): Promise<void>;
+  deleteDraft(draftId: string): Promise<void>;
+
+  getFeedback(): Promise<Feedback[]>;
+  saveFeedback(feedback: Feedback): Promise<void>;
+
+  getNotices(): Promise<Notice[] | null>;
+  saveNotices(notices: Notice[]): Promise<void>;
+}
