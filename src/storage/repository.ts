@@ -13,9 +13,14 @@ import type { CustomStation } from '@/domain/schemas/station';
  * reads as absent, is preserved, and is listed by `getUnreadableKeys`.
  */
 export interface Repository {
-  /** Runs the migrations and completes or rolls back an interrupted transaction. */
+  /**
+   * Runs the migrations and completes or rolls back an interrupted transaction. Rejects with
+   * `NewerFormatError`, and changes nothing, when a later release wrote the data.
+   */
   open(): Promise<void>;
   getUnreadableKeys(): Promise<string[]>;
+  /** Returns the media files that a station, a draft or a preserved value refers to. */
+  getReferencedFileNames(): Promise<Set<string>>;
 
   getSettings(): Promise<Settings | null>;
   saveSettings(settings: Settings): Promise<void>;

@@ -1,0 +1,15 @@
+/** A string store in which each write is atomic. A failed write rejects with `StorageWriteError`. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  /** Does nothing when `key` does not exist. */
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+}
+
+export async function getKeysWithPrefix(
+  storage: KeyValueStorage,
+  prefix: string,
+): Promise<string[]> {
+  return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}

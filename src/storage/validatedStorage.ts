@@ -1,0 +1,62 @@
+import { z } from 'zod';
+
+import { StorageWriteError } from '@/domain/storageWriteError';
+
+import type { KeyValueStorage } from './keyValueStorage';
+import { parseJson } from './parseJson';
+import { preserveValue } from './preservedValues';
+
+/** JSON values that are checked against a schema in both directions. */
+export interface ValidatedStorage {
+  raw: KeyValueStorage;
+  /** Returns null for an absent or unreadable value. */
+  readValue<T>(key: string, schema: z.ZodType<T>): Promise<T | null>;
+  /** Preserves an unreadable value under `key` first, and rejects when it cannot. */
+  writeValue<T>(key: string, schema: z.ZodType<T>, value: T): Promise<void>;
+  /** Preserves an unreadable value under `key` first, and rejects when it cannot. */
+  removeValue(key: string, schema: z.ZodType): Promise<void>;
+}
+
+/** Collects in `unpreservedKeys` each unreadable key that a read could not copy. */
+export function createValidatedStorage(
+  raw: KeyValueStorage,
+  unpreservedKeys: Set<string>,
+): ValidatedStorage {
+  async function preserveIfUnreadable(key: string, schema: z.ZodType): Promise<void> {
+    const text = await raw.getItem(key);
+    if (text !== null && parseJson(text, schema) === null) await preserveValue(raw, key, text);
+    unpreservedKeys.delete(key);
+  }
+
+  return {
+    raw,
+
+    async readValue(key, schema) {
+      const text = await raw.getItem(key);
+      const value = parseJson(text, schema);
+      if (text === null || value !== null) return value;
+      try {
+        await preserveValue(raw, key, text);
+      } catch (error) {
+        // A read must succeed on a full disk. The original stays in place until it is copied.
+        if (!(error instanceof StorageWriteError)) throw error;
+        unpreservedKeys.add(key);
+      }
+      return null;
+    },
+
+    async writeValue(key, schema, value) {
+      const result = schema.safeParse(value);
+      if (!result.success) {
+        throw new TypeError(`Invalid value for key "${key}": ${z.prettifyError(result.error)}`);
+      }
+      await preserveIfUnreadable(key, schema);
+      await raw.setItem(key, JSON.stringify(result.data));
+    },
+
+    async removeValue(key, schema) {
+      await preserveIfUnreadable(key, schema);
+      await raw.removeItem(key);
+    },
+  };
+}
