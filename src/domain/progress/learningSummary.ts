@@ -18,6 +18,7 @@ const consonantSchema = z.string().max(3);
 // The two most numerous values are tuples, because the summary is written after every round.
 /** `[roundCount, firstTryCount, lastPlayedTime]`, with the time in epoch milliseconds. */
 const stationTallySchema = z.tuple([countSchema, countSchema, z.int()]);
+type StationTally = z.infer<typeof stationTallySchema>;
 /** `[roundCount, firstTryCount, weekKey]`; see `getWeekKey`. */
 const weekTallySchema = z.tuple([countSchema, countSchema, z.string()]);
 type WeekTally = z.infer<typeof weekTallySchema>;
@@ -85,7 +86,7 @@ function addToStations(
   const { stationId, exerciseType } = attempt;
   if (stationId === PRACTICE_STATION_ID) return stations;
   const [roundCount, firstTryCount] = stations[stationId]?.[exerciseType] ?? [0, 0];
-  const tally = [
+  const tally: StationTally = [
     roundCount + 1,
     firstTryCount + Number(isFirstTry(attempt)),
     Date.parse(attempt.at),

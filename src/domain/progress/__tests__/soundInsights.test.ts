@@ -1,0 +1,47 @@
+import { createHits, createMisses, summarize } from './summaryBuilders';
+import { getWeakSounds } from '../soundInsights';
+
+describe('getWeakSounds', () => {
+  test('combines opening and closing rounds and counts what was chosen instead', () => {
+    const summary = summarize(
+      createHits(4, { targetSound: 'sa' }),
+      createMisses(2, { targetSound: 'su', wrongAnswers: ['tsu'] }),
+      createMisses(4, { exerciseType: 'closing', targetSound: 's', wrongAnswers: ['sh'] }),
+    );
+    expect(getWeakSounds(summary)).toEqual([
+      {
+        consonant: 's',
+        roundCount: 10,
+        missCount: 6,
+        exerciseType: 'closing',
+        confusions: [
+          { consonant: 'sh', count: 4 },
+          { consonant: 'ts', count: 2 },
+        ],
+      },
+    ]);
+  });
+
+  test('draws no conclusion from 9 rounds', () => {
+    expect(getWeakSounds(summarize(createMisses(9, { targetSound: 'sa' })))).toEqual([]);
+  });
+
+  test('ignores occasional misses', () => {
+    const target = { targetSound: 'sa' };
+    expect(getWeakSounds(summarize(createHits(9, target), createMisses(3, target)))).toEqual([]);
+  });
+
+  test('drops a sound that the child has since learned', () => {
+    const target = { targetSound: 'sa' };
+    expect(getWeakSounds(summarize(createMisses(12, target), createHits(12, target)))).toEqual([]);
+  });
+
+  test('lists the highest miss rate first', () => {
+    const summary = summarize(
+      createHits(4, { targetSound: 'ba' }),
+      createMisses(6, { targetSound: 'ba' }),
+      createMisses(10, { targetSound: 'ma' }),
+    );
+    expect(getWeakSounds(summary).map((sound) => sound.consonant)).toEqual(['m', 'b']);
+  });
+});

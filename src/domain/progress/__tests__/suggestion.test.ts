@@ -1,0 +1,43 @@
+import { createHits, createMisses, summarize } from './summaryBuilders';
+import { getSuggestion } from '../suggestion';
+
+describe('getSuggestion', () => {
+  test('suggests nothing from fewer than 10 rounds of each exercise', () => {
+    const summary = summarize(createMisses(9), createMisses(5, { exerciseType: 'rhyme' }));
+    expect(getSuggestion(summary)).toEqual({ kind: 'insufficient', roundCount: 9 });
+  });
+
+  test('suggests nothing when every conclusive skill is strong', () => {
+    const summary = summarize(createHits(10), createMisses(5, { exerciseType: 'rhyme' }));
+    expect(getSuggestion(summary)).toEqual({ kind: 'onTrack' });
+  });
+
+  test('suggests the least accurate skill', () => {
+    const summary = summarize(
+      createHits(7),
+      createMisses(3),
+      createHits(4, { exerciseType: 'blend' }),
+      createMisses(6, { exerciseType: 'blend' }),
+    );
+    expect(getSuggestion(summary)).toMatchObject({
+      kind: 'skill',
+      plan: { exerciseType: 'blend', consonant: null },
+    });
+  });
+
+  test('suggests a weak sound in the exercise where it is missed', () => {
+    const summary = summarize(createMisses(10, { exerciseType: 'closing', targetSound: 's' }));
+    expect(getSuggestion(summary)).toMatchObject({
+      kind: 'sound',
+      plan: { exerciseType: 'closing', consonant: 's' },
+    });
+  });
+
+  test('suggests the whole exercise when many of its sounds are weak', () => {
+    const misses = ['ba', 'ma', 'sa', 'ka'].map((targetSound) => createMisses(10, { targetSound }));
+    expect(getSuggestion(summarize(...misses))).toMatchObject({
+      kind: 'skill',
+      plan: { exerciseType: 'opening', consonant: null },
+    });
+  });
+});

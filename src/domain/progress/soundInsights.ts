@@ -1,0 +1,74 @@
+import { isConclusive } from './accuracy';
+import type { LearningSummary, SoundOutcome } from './learningSummary';
+import type { SoundExerciseType } from '../rounds/round';
+
+const MIN_WEAK_MISS_COUNT = 5;
+const MIN_WEAK_MISS_RATE = 0.35;
+
+export interface Confusion {
+  consonant: string;
+  count: number;
+}
+
+/** The recent rounds that targeted one consonant, as an opening or a closing sound. */
+export interface SoundInsight {
+  consonant: string;
+  roundCount: number;
+  missCount: number;
+  /** The exercise in which the consonant was missed most. */
+  exerciseType: SoundExerciseType;
+  /** What was chosen instead on the first try, most frequent first. */
+  confusions: Confusion[];
+}
+
+/** Returns one insight per consonant that a round has targeted. */
+export function getSoundInsights(summary: LearningSummary): SoundInsight[] {
+  const openingSounds = summary.skills.opening?.sounds ?? {};
+  const closingSounds = summary.skills.closing?.sounds ?? {};
+  return Object.keys({ ...openingSounds, ...closingSounds }).map((consonant) => {
+    const openingOutcomes = openingSounds[consonant] ?? [];
+    const closingOutcomes = closingSounds[consonant] ?? [];
+    const openingMisses = getMisses(openingOutcomes);
+    const closingMisses = getMisses(closingOutcomes);
+    return {
+      consonant,
+      roundCount: openingOutcomes.length + closingOutcomes.length,
+      missCount: openingMisses.length + closingMisses.length,
+      exerciseType: closingMisses.length > openingMisses.length ? 'closing' : 'opening',
+      confusions: countConfusions(consonant, [...openingMisses, ...closingMisses]),
+    };
+  });
+}
+
+/** Returns the consonants that the child misses repeatedly, highest miss rate first. */
+export function getWeakSounds(summary: LearningSummary): SoundInsight[] {
+  return getSoundInsights(summary)
+    .filter(isWeak)
+    .sort((first, second) => getMissRate(second) - getMissRate(first));
+}
+
+export function getMissRate({ missCount, roundCount }: SoundInsight): number {
+  return missCount / roundCount;
+}
+
+function isWeak(sound: SoundInsight): boolean {
+  return (
+    isConclusive(sound) &&
+    sound.missCount >= MIN_WEAK_MISS_COUNT &&
+    getMissRate(sound) >= MIN_WEAK_MISS_RATE
+  );
+}
+
+function getMisses(outcomes: SoundOutcome[]): string[] {
+  return outcomes.filter((outcome) => outcome !== null);
+}
+
+function countConfusions(targetConsonant: string, misses: string[]): Confusion[] {
+  const chosenConsonants = misses.filter((miss) => miss !== '' && miss !== targetConsonant);
+  return [...new Set(chosenConsonants)]
+    .map((consonant) => ({
+      consonant,
+      count: chosenConsonants.filter((chosen) => chosen === consonant).length,
+    }))
+    .sort((first, second) => second.count - first.count);
+}
