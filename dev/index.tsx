@@ -1,0 +1,28 @@
+import { registerRootComponent } from 'expo';
+import type { EdgeInsets } from 'react-native-safe-area-context';
+
+import { App } from '@/App';
+
+import { shouldShowPhoneFrame, showPhoneFrame } from './phoneFrame';
+import { loadSampleData } from './sampleData';
+import { createPreviewServices } from './services/createPreviewServices';
+
+/** Parses `top,bottom`, for example `47,34`. */
+function parseInsets(text: string | null): EdgeInsets | undefined {
+  if (text === null) return undefined;
+  const [top, bottom] = text.split(',').map(Number);
+  return { top: top || 0, bottom: bottom || 0, left: 0, right: 0 };
+}
+
+async function startApp(query: URLSearchParams): Promise<void> {
+  const services = await createPreviewServices();
+  const sampleName = query.get('sample');
+  if (sampleName !== null) await loadSampleData(sampleName, services);
+
+  const safeAreaInsets = parseInsets(query.get('insets'));
+  registerRootComponent(() => <App services={services} safeAreaInsets={safeAreaInsets} />);
+}
+
+const query = new URLSearchParams(window.location.search);
+if (shouldShowPhoneFrame(query)) showPhoneFrame();
+else void startApp(query);

@@ -1,0 +1,5 @@
+import type { Logger } from '../services';
+
+export function createConsoleLogger(): Logger {
+  return { logError: (message, cause) => console.error(message, cause ?? '') };
+}
