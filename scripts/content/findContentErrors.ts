@@ -4,9 +4,9 @@ import type { LexiconEntry, StationFile } from '@/data/contentSchemas';
 import { normalizeHebrew } from '@/domain/phonology/normalizeHebrew';
 import { MAX_COUNT_ANSWER } from '@/domain/schemas/exercise';
 
+import type { Content } from './readContent';
 import { resolveProjectPath } from '../assets/files';
 import { findNotoSvg } from '../images/notoIcons';
-import type { Content } from './readContent';
 
 const NOTO_PREFIX = 'noto:';
 const PAUSE_TOKENS = [',', '.', '!'];
