@@ -6,6 +6,7 @@ import {
   sortByTime,
   type ChildHistory,
 } from '@/domain/backup/childHistory';
+import { getNewValues } from '@/domain/backup/merge';
 import {
   applyRecordChange,
   childRecordSchema,
@@ -17,6 +18,7 @@ import { attemptSchema, type Attempt } from '@/domain/schemas/attempt';
 
 import { getChunkPrefix, getRecordKey } from './keys';
 import { getKeysWithPrefix } from './keyValueStorage';
+import { parseJson } from './parseJson';
 import type { ValidatedStorage } from './validatedStorage';
 
 const CHUNK_LENGTH = 100;
@@ -33,6 +35,15 @@ const headSchema = z.object({
 });
 type Head = z.infer<typeof headSchema>;
 
+/** Reads whichever parts of an invalid head are still valid. */
+const partialHeadSchema = z.object({
+  record: z.object({
+    progressByStation: childRecordSchema.shape.progressByStation.catch({}),
+    demonstratedTypes: childRecordSchema.shape.demonstratedTypes.catch([]),
+  }),
+  tail: chunkSchema.catch([]),
+});
+
 const EMPTY_HEAD: Head = { record: EMPTY_CHILD_RECORD, chunkCount: 0, tail: [] };
 
 async function readChunks(
@@ -48,19 +59,31 @@ async function readChunks(
   return attempts;
 }
 
-/** Rebuilds the summary from the chunks. The progress and the tail are only in the raw text. */
-async function recoverHead(storage: ValidatedStorage, childId: string): Promise<Head> {
-  const chunkCount = (await getKeysWithPrefix(storage.raw, getChunkPrefix(childId))).length;
-  const attempts = await readChunks(storage, childId, chunkCount);
-  const record = buildChildRecord({ progressByStation: {}, demonstratedTypes: [], attempts });
-  return { record, chunkCount, tail: [] };
+/** Combines the chunks with the readable parts of `headText`. Returns null when there are none. */
+async function recoverHead(
+  storage: ValidatedStorage,
+  childId: string,
+  headText: string,
+): Promise<Head | null> {
+  const prefix = getChunkPrefix(childId);
+  const chunkKeys = await getKeysWithPrefix(storage.raw, prefix);
+  const chunkCount = Math.max(0, ...chunkKeys.map((key) => Number(key.slice(prefix.length)) + 1));
+  const partialHead = parseJson(headText, partialHeadSchema);
+  if (partialHead === null && chunkCount === 0) return null;
+
+  const chunkedAttempts = await readChunks(storage, childId, chunkCount);
+  const tail = getNewValues(chunkedAttempts, partialHead?.tail ?? []);
+  const { progressByStation, demonstratedTypes } = partialHead?.record ?? EMPTY_CHILD_RECORD;
+  const attempts = [...chunkedAttempts, ...tail];
+  const record = buildChildRecord({ progressByStation, demonstratedTypes, attempts });
+  return { record, chunkCount, tail };
 }
 
 async function readHead(storage: ValidatedStorage, childId: string): Promise<Head | null> {
   const head = await storage.readValue(getRecordKey(childId), headSchema);
-  if (head !== null || (await storage.raw.getItem(getRecordKey(childId))) === null) return head;
-  const recoveredHead = await recoverHead(storage, childId);
-  return recoveredHead.chunkCount > 0 ? recoveredHead : null;
+  if (head !== null) return head;
+  const headText = await storage.raw.getItem(getRecordKey(childId));
+  return headText === null ? null : recoverHead(storage, childId, headText);
 }
 
 /**

@@ -22,6 +22,7 @@ import {
   type Collection,
 } from './collections';
 import { removeChild, removeStation } from './deletions';
+import { mergeImportedData } from './importMerge';
 import { createJournalledStorage } from './journal';
 import { getMemberKey, NOTICES_KEY, SETTINGS_KEY } from './keys';
 import type { KeyValueStorage } from './keyValueStorage';
@@ -93,6 +94,7 @@ export function createRepository(keyValueStorage: KeyValueStorage): Repository {
         if (profileText !== null) await writeRecordChange(storage, childId, change);
       }),
     getAttempts: (childId) => runCall(async () => (await readHistory(storage, childId)).attempts),
+    getChildHistory: (childId) => runCall(() => readHistory(storage, childId)),
     resetStation: (childId, stationId) =>
       runCall(() =>
         runTransaction((transaction) => removeStationHistory(transaction, childId, stationId)),
@@ -120,5 +122,8 @@ export function createRepository(keyValueStorage: KeyValueStorage): Repository {
     getNotices: () => runCall(() => storage.readValue(NOTICES_KEY, noticesSchema)),
     saveNotices: (notices) =>
       runCall(() => storage.writeValue(NOTICES_KEY, noticesSchema, notices)),
+
+    importData: (data) =>
+      runCall(() => runTransaction((transaction) => mergeImportedData(transaction, data))),
   };
 }

@@ -1,4 +1,4 @@
-import { removeStationHistory } from './childHistories';
+import { readChildRecord, removeStationHistory } from './childHistories';
 import { DRAFTS, PROFILES, readIds, readMembers, removeMember, STATIONS } from './collections';
 import { getHistoryPrefix, getMemberKey } from './keys';
 import { getKeysWithPrefix } from './keyValueStorage';
@@ -28,6 +28,9 @@ export async function removeStation(
     if (draftStationId === stationId) await removeMember(transaction, DRAFTS, draft.id);
   }
   for (const childId of await readIds(transaction, 'profile')) {
-    await removeStationHistory(transaction, childId, stationId);
+    // The record tells whether the child played here, which saves reading every child's history.
+    const record = await readChildRecord(transaction, childId);
+    const hasPlayed = record?.progressByStation[stationId] ?? record?.summary.stations[stationId];
+    if (hasPlayed) await removeStationHistory(transaction, childId, stationId);
   }
 }

@@ -1,3 +1,4 @@
+import type { ChildHistory } from '@/domain/backup/childHistory';
 import type { ChildRecord, RecordChange } from '@/domain/progress/childRecord';
 import type { Attempt } from '@/domain/schemas/attempt';
 import type { Draft } from '@/domain/schemas/draft';
@@ -6,6 +7,15 @@ import type { Notice } from '@/domain/schemas/notice';
 import type { ChildProfile } from '@/domain/schemas/profile';
 import type { Settings } from '@/domain/schemas/settings';
 import type { CustomStation } from '@/domain/schemas/station';
+
+export interface ImportedData {
+  settings: Settings | null;
+  profiles: ChildProfile[];
+  stations: CustomStation[];
+  feedback: Feedback[];
+  /** Called for one profile at a time, inside the transaction. Must not call the repository. */
+  readHistory(childId: string): Promise<ChildHistory>;
+}
 
 /**
  * All persistent data. Calls run one at a time, in call order, and each is atomic. A read returns
@@ -36,6 +46,8 @@ export interface Repository {
   updateChildRecord(childId: string, change: RecordChange): Promise<void>;
   /** Reads the child's whole history, oldest first. */
   getAttempts(childId: string): Promise<Attempt[]>;
+  /** Reads the child's progress and whole history together. */
+  getChildHistory(childId: string): Promise<ChildHistory>;
   /** Deletes the child's attempts and progress at the station, and rebuilds the summary. */
   resetStation(childId: string, stationId: string): Promise<void>;
 
@@ -54,4 +66,7 @@ export interface Repository {
 
   getNotices(): Promise<Notice[] | null>;
   saveNotices(notices: Notice[]): Promise<void>;
+
+  /** Merges `data` by id. A stored value wins over an imported one, and nothing is deleted. */
+  importData(data: ImportedData): Promise<void>;
 }

@@ -1,0 +1,57 @@
+import type { Manifest } from './archiveFormat';
+import { getNewValues, mergeStations } from './merge';
+import type { ChildProfile } from '../schemas/profile';
+import type { CustomStation, Station } from '../schemas/station';
+
+export interface ChildPreview {
+  profile: ChildProfile;
+  isNew: boolean;
+}
+
+export interface StationPreview {
+  station: Station;
+  isNew: boolean;
+  itemCount: number;
+  newItemCount: number;
+}
+
+/** What an archive holds, compared with the data on this device. */
+export interface ArchivePreview {
+  kind: Manifest['kind'];
+  createdAt: string;
+  children: ChildPreview[];
+  stations: StationPreview[];
+}
+
+interface LocalData {
+  profiles: ChildProfile[];
+  stations: CustomStation[];
+}
+
+function previewStation(imported: CustomStation, localStations: CustomStation[]): StationPreview {
+  const local = localStations.find(({ station }) => station.id === imported.station.id) ?? null;
+  return {
+    station: mergeStations(local, imported).station,
+    isNew: local === null,
+    itemCount: imported.items.length,
+    newItemCount: getNewValues(local?.items ?? [], imported.items).length,
+  };
+}
+
+/** Throws `ArchiveError` when a station cannot be merged. */
+export function buildArchivePreview(
+  manifest: Manifest,
+  stations: CustomStation[],
+  local: LocalData,
+): ArchivePreview {
+  const newProfiles = getNewValues(local.profiles, manifest.profiles);
+  return {
+    kind: manifest.kind,
+    createdAt: manifest.createdAt,
+    children: manifest.profiles.map((profile) => ({
+      profile,
+      isNew: newProfiles.includes(profile),
+    })),
+    stations: stations.map((station) => previewStation(station, local.stations)),
+  };
+}
