@@ -2,20 +2,17 @@ import type { AudioOutput, PlayableSource } from '@/services/audio/audioOutput';
 import { createExpoAudioOutput } from '@/services/audio/expoAudioOutput';
 import type { Logger } from '@/services/services';
 
-const AUTOPLAY_BLOCKED = 'NotAllowedError';
-/** Blocked autoplay, a pause before playback began, and a bad source (also a status event). */
-const PLAY_REJECTION_NAMES = [AUTOPLAY_BLOCKED, 'AbortError', 'NotSupportedError'];
-
-/** expo-audio discards the promise of `HTMLMediaElement.play`, so its rejections are unhandled. */
+/**
+ * expo-audio discards the promise of `HTMLMediaElement.play`, which rejects when autoplay is
+ * blocked, when a pause interrupts it, and for a bad source (which a status event also reports).
+ */
 function handlePlayRejections(onAutoplayBlocked: () => void): void {
-  const handleRejection = (event: PromiseRejectionEvent): void => {
-    const { reason } = event;
-    if (!(reason instanceof DOMException && PLAY_REJECTION_NAMES.includes(reason.name))) return;
-    event.preventDefault();
-    event.stopImmediatePropagation();
-    if (reason.name === AUTOPLAY_BLOCKED) onAutoplayBlocked();
+  const { play } = HTMLMediaElement.prototype;
+  HTMLAudioElement.prototype.play = function playAndHandleRejection() {
+    return play.call(this).catch((error: DOMException) => {
+      if (error.name === 'NotAllowedError') onAutoplayBlocked();
+    });
   };
-  window.addEventListener('unhandledrejection', handleRejection, { capture: true });
 }
 
 /** The phone's adapter, plus a restart of the music that was blocked before the first gesture. */
