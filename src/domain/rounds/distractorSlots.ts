@@ -1,0 +1,29 @@
+import type { Vowel } from '../phonology/phonemes';
+import type { Slot } from './fillSlots';
+import type { Similarity } from './levelPreferences';
+import type { Word } from './word';
+
+/** Returns the vowel of `word` that an exercise draws attention to. */
+export type VowelGetter = (word: Word) => Vowel | null;
+
+/** Returns a slot that prefers a distractor with the given `similarity` to `targets`. */
+export function createDistractorSlot(
+  similarity: Similarity,
+  targets: Word[],
+  getVowel: VowelGetter,
+): Slot<Word> {
+  const sharesVowel = (word: Word, others: Word[]): boolean =>
+    getVowel(word) !== null && others.some((other) => getVowel(other) === getVowel(word));
+  const isRelated = (word: Word, others: Word[]): boolean =>
+    sharesVowel(word, others) ||
+    others.some((other) => other.units.some((unit) => word.units.includes(unit)));
+
+  switch (similarity) {
+    case 'unrelated':
+      return (word, chosen) => (isRelated(word, targets) ? 2 : Number(isRelated(word, chosen)));
+    case 'related':
+      return (word) => Number(!isRelated(word, targets));
+    case 'close':
+      return (word) => (sharesVowel(word, targets) ? 0 : 1 + Number(!isRelated(word, targets)));
+  }
+}
