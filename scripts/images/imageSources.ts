@@ -45,7 +45,6 @@ function findWordSvg(id: string, picture: string): string | undefined {
 }
 
 function listWordSources(): ImageSource[] {
-  if (!fs.existsSync(resolveProjectPath('src/data/lexicon.json'))) return [];
   const lexicon = lexiconSchema.parse(JSON.parse(readTextFile('src/data/lexicon.json')));
   return lexicon.map(({ id, picture }) => ({
     outputPath: getImagePath(`words/${id}`),
