@@ -29,16 +29,16 @@ const PALETTES_BY_SCENE_ID: Partial<Record<string, StationPalette>> = {
     soft: '#E1F0FF',
     accent: '#FFC933',
     text: '#1B4380',
-    skyTop: '#A5D8FA',
-    skyBottom: '#FFF3DC',
+    skyTop: '#94D4FB',
+    skyBottom: '#EFFAFF',
   },
   holidays: {
     strong: '#4650B8',
     soft: '#E9EAFF',
     accent: '#FFC933',
     text: '#2C3380',
-    skyTop: '#A9B4F5',
-    skyBottom: '#FFE6C4',
+    skyTop: '#8FA2F5',
+    skyBottom: '#FFE3EC',
   },
   jungle: {
     strong: '#1F7D4B',
@@ -53,8 +53,8 @@ const PALETTES_BY_SCENE_ID: Partial<Record<string, StationPalette>> = {
     soft: '#FFE9DF',
     accent: '#FFC933',
     text: '#7D2317',
-    skyTop: '#9CDAFA',
-    skyBottom: '#FFF6D8',
+    skyTop: '#8FD6FB',
+    skyBottom: '#F0FDF4',
   },
   sea: {
     strong: '#146FB0',
@@ -69,8 +69,8 @@ const PALETTES_BY_SCENE_ID: Partial<Record<string, StationPalette>> = {
     soft: '#EEF8D8',
     accent: '#F08A1D',
     text: '#2F520C',
-    skyTop: '#B5E6F2',
-    skyBottom: '#FFF6CF',
+    skyTop: '#9DE2F5',
+    skyBottom: '#F4FFE6',
   },
   food_kitchen: {
     strong: '#B05310',
@@ -133,8 +133,8 @@ const PALETTES_BY_SCENE_ID: Partial<Record<string, StationPalette>> = {
     soft: '#FFF2CF',
     accent: '#3D8BF2',
     text: '#5E3C05',
-    skyTop: '#AEDDF2',
-    skyBottom: '#FFF1D6',
+    skyTop: '#8CD2F7',
+    skyBottom: '#EDFAFC',
   },
 };
 
