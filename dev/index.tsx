@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { View } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
 import { App } from '@/App';
@@ -6,6 +7,9 @@ import { App } from '@/App';
 import { shouldShowPhoneFrame, showPhoneFrame } from './phoneFrame';
 import { loadSampleData } from './sampleData';
 import { createPreviewServices } from './services/createPreviewServices';
+
+// react-native-web resolves `start` and `end` styles from a View's `dir`, not the document's.
+const ROOT_PROPS = { dir: 'rtl', lang: 'he', style: { flex: 1 } };
 
 /** Parses `top,bottom`, for example `47,34`. */
 function parseInsets(text: string | null): EdgeInsets | undefined {
@@ -20,7 +24,11 @@ async function startApp(query: URLSearchParams): Promise<void> {
   if (sampleName !== null) await loadSampleData(sampleName, services);
 
   const safeAreaInsets = parseInsets(query.get('insets'));
-  registerRootComponent(() => <App services={services} safeAreaInsets={safeAreaInsets} />);
+  registerRootComponent(() => (
+    <View {...ROOT_PROPS}>
+      <App services={services} safeAreaInsets={safeAreaInsets} />
+    </View>
+  ));
 }
 
 const query = new URLSearchParams(window.location.search);

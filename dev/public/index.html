@@ -33,7 +33,7 @@
         top: 50%;
         left: 50%;
         border: 12px solid #1d2733;
-        border-radius: 44px;
+        border-radius: 30px;
         background: #bfe8ff;
         box-shadow: 0 20px 50px rgb(29 39 51 / 30%);
       }

@@ -12,11 +12,15 @@ const OFFLINE_ENVIRONMENT = {
 };
 
 /** Runs the Expo CLI without network access, and rejects when it exits with an error code. */
-export async function runExpo(args: string[]): Promise<void> {
+export async function runExpo(
+  projectDirectory: string,
+  args: string[],
+  output: 'all' | 'errors',
+): Promise<void> {
   const child = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
-    cwd: PROJECT_DIRECTORY,
+    cwd: projectDirectory,
     env: { ...process.env, ...OFFLINE_ENVIRONMENT },
-    stdio: 'inherit',
+    stdio: ['inherit', output === 'all' ? 'inherit' : 'ignore', 'inherit'],
   });
   const stopChild = (): void => void child.kill();
   process.once('SIGTERM', stopChild);

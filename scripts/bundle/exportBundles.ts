@@ -1,0 +1,83 @@
+import { createHash } from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+import { z } from 'zod';
+
+import { PROJECT_DIRECTORY, runExpo } from '../preview/expoCli';
+import type { Bundle, BundleFile, RequiredAsset } from './bundleChecks';
+
+const PLATFORMS = ['android', 'ios'] as const;
+const REQUIRED_ASSET_DIRECTORIES = ['assets/audio', 'assets/images'];
+/** The asset builds' record of source hashes, which the app does not load. */
+const BUILD_MANIFEST_NAME = 'manifest.json';
+
+const KINDS_BY_EXTENSION: Record<string, BundleFile['kind']> = {
+  m4a: 'audio',
+  png: 'images',
+  webp: 'images',
+  ttf: 'fonts',
+};
+
+const metadataSchema = z.object({
+  fileMetadata: z.record(
+    z.enum(PLATFORMS),
+    z.object({
+      bundle: z.string().endsWith('.hbc'),
+      assets: z.array(z.object({ path: z.string(), ext: z.string() })),
+    }),
+  ),
+});
+const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+
+function readJson(filePath: string): unknown {
+  return JSON.parse(fs.readFileSync(filePath, 'utf8'));
+}
+
+function hashFile(filePath: string): string {
+  return createHash('md5').update(fs.readFileSync(filePath)).digest('hex');
+}
+
+export function listRequiredAssets(): RequiredAsset[] {
+  return REQUIRED_ASSET_DIRECTORIES.flatMap((directory) =>
+    fs.readdirSync(path.join(PROJECT_DIRECTORY, directory), {
+      recursive: true,
+      withFileTypes: true,
+    }),
+  )
+    .filter((entry) => entry.isFile() && entry.name !== BUILD_MANIFEST_NAME)
+    .map((entry) => path.join(entry.parentPath, entry.name))
+    .map((filePath) => ({
+      path: path.relative(PROJECT_DIRECTORY, filePath).replaceAll(path.sep, '/'),
+      hash: hashFile(filePath),
+    }));
+}
+
+/** Exports the production Hermes bundles of the phone app and describes their contents. */
+export async function exportBundles(outputDirectory: string): Promise<Bundle[]> {
+  const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]);
+  const outputOptions = ['--source-maps', '--output-dir', outputDirectory];
+  await runExpo(PROJECT_DIRECTORY, ['export', ...platformOptions, ...outputOptions], 'errors');
+
+  function describeFile(relativePath: string, kind: BundleFile['kind']): BundleFile {
+    const filePath = path.join(outputDirectory, relativePath);
+    return { kind, size: fs.statSync(filePath).size, hash: hashFile(filePath) };
+  }
+
+  const metadata = metadataSchema.parse(readJson(path.join(outputDirectory, 'metadata.json')));
+  return PLATFORMS.map((platform) => {
+    const { bundle, assets } = metadata.fileMetadata[platform];
+    const { sources } = sourceMapSchema.parse(
+      readJson(path.join(outputDirectory, `${bundle}.map`)),
+    );
+    return {
+      platform,
+      sourcePaths: sources.map((source) => source.replace(/^\//, '')),
+      files: [
+        describeFile(bundle, 'bytecode'),
+        ...assets.map((asset) =>
+          describeFile(asset.path, KINDS_BY_EXTENSION[asset.ext] ?? 'other'),
+        ),
+      ],
+    };
+  });
+}
