@@ -1,0 +1,38 @@
+import Papa from 'papaparse';
+
+import type { SpeechStyle } from './planSpeech';
+import type { SpeechClip } from './speechClips';
+import { spellPhonemes } from './spellPhonemes';
+import { parseWord } from './transcription';
+
+/** Makes Excel read the file as UTF-8. */
+const BYTE_ORDER_MARK = '\uFEFF';
+const HEADER = ['שם הקובץ', 'טקסט', 'איך להקריא', 'תעתיק'];
+
+const DIRECTIONS: Record<Exclude<SpeechStyle, 'units'>, string> = {
+  word: 'לאט ובבירור, בטון של סוף משפט.',
+  sentence: 'בבירור, עם הפסקה קצרה אחרי כל מילה, כדי שיהיה אפשר לספור את המילים.',
+  narration: 'בחום ובקצב טבעי, כמו גננת שמדברת אל ילדים.',
+  praise: 'בשמחה ובקצרה, פחות משנייה.',
+};
+
+function getDirection({ phonemes, style }: SpeechClip): string {
+  if (style !== 'units') return DIRECTIONS[style];
+  const units = parseWord(phonemes);
+  if (units.length > 1) {
+    const spelledUnits = phonemes.split('.').map(spellPhonemes).join(' – ');
+    return `כל צליל לחוד, עם הפסקה של חצי שנייה בין הצלילים: ${spelledUnits}`;
+  }
+  return units[0]?.vowel ? 'הצליל בלבד, לא שם האות.' : 'העיצור בלבד, בלי תנועה ובלי שם האות.';
+}
+
+/** Formats `clips` as a CSV file for a Hebrew-speaking narrator. */
+export function formatRecordingScript(clips: readonly SpeechClip[]): string {
+  const data = clips.map((clip) => [
+    clip.clipId,
+    clip.text,
+    getDirection(clip),
+    `/${clip.phonemes}/`,
+  ]);
+  return `${BYTE_ORDER_MARK}${Papa.unparse({ fields: HEADER, data })}\r\n`;
+}

@@ -1,0 +1,4 @@
+import { buildClips } from './audio/buildClips';
+import { isMusicClipId, listMusicSources } from './audio/music/musicSources';
+
+void buildClips(listMusicSources(), isMusicClipId);
