@@ -1,3 +1,4 @@
+import { APP_ICON_DIRECTORY, IMAGE_DIRECTORY, type ImageSource } from './imageSources';
 import { generateAssetMap } from '../assets/assetMap';
 import { listFiles } from '../assets/files';
 import {
@@ -7,7 +8,6 @@ import {
   type OutputStatus,
   readManifest,
 } from '../assets/manifest';
-import { APP_ICON_DIRECTORY, IMAGE_DIRECTORY, type ImageSource } from './imageSources';
 
 export const IMAGE_MANIFEST_PATH = `${IMAGE_DIRECTORY}/manifest.json`;
 export const IMAGE_MAP_PATH = 'src/data/generated/imageAssets.ts';

@@ -1,8 +1,8 @@
 import fs from 'node:fs';
 import { z } from 'zod';
 
-import { listFiles, readTextFile, resolveProjectPath } from '../assets/files';
 import { findNotoSvg } from './notoIcons';
+import { listFiles, readTextFile, resolveProjectPath } from '../assets/files';
 
 export const IMAGE_DIRECTORY = 'assets/images';
 export const APP_ICON_DIRECTORY = 'assets/app';
