@@ -46,21 +46,23 @@ function isVocalShva(letters: readonly ConsonantLetter[], index: number): boolea
   if (letter === undefined || next === undefined) return false;
   if (next.point === null || next.point === 'shva') return false;
   if (letter.base === next.base) return true;
+  if (letter.base === 'ה' && previous?.point === 'segol') return true;
   if (isStemInitial(letters, index)) return isImpossibleOnset(letter, next);
   const followsMedialShva = previous?.point === 'shva' && index > 1;
   return followsMedialShva && !isLoanwordCluster(previous.base + letter.base + next.base);
 }
 
 /**
- * A qamats is /o/ before a hataf qamats, and in a closed syllable that is not the last. The points
- * cannot tell the noun חָכְמָה from the verb שָׁמְרָה; pictures show nouns, so the noun is assumed.
+ * A qamats is /o/ before a hataf qamats, and under one of the first two letters in a closed
+ * syllable that is not the last. The points cannot tell the noun חָכְמָה from the verb שָׁמְרָה;
+ * pictures show nouns, so the noun is assumed.
  */
 function isQamatsQatan(letters: readonly ConsonantLetter[], index: number): boolean {
   const [letter, next, afterNext] = letters.slice(index);
   if (letter?.hasVowelLetter || next === undefined) return false;
   if (next.point === 'hatafQamats') return true;
   if (next.point !== 'shva' || next.base === 'י' || isVocalShva(letters, index + 1)) return false;
-  if (!afterNext?.point || afterNext.point === 'shva') return false;
+  if (index > 1 || !afterNext?.point || afterNext.point === 'shva') return false;
   const isPastPluralVerb = afterNext === letters.at(-1) && afterNext.point === 'qubuts';
   return !isPastPluralVerb;
 }

@@ -46,6 +46,7 @@ describe('segmentWord', () => {
     ['סוֹלְלָה', 'so.le.la'],
     ['תַּרְנְגוֹל', 'ta.r.ne.go.l'],
     ['הַיְּלָדִים', 'ha.ye.la.di.m'],
+    ['נֶהְדָּר', 'ne.he.da.r'],
   ])('sounds the shva that breaks a cluster in %s', expectUnits);
 
   test.each([
@@ -67,6 +68,7 @@ describe('segmentWord', () => {
   test.each([
     ['לָיְלָה', 'la.y.la'],
     ['שָׁמְרוּ', 'sha.m.ru'],
+    ['מִתְחָרְזִים', 'mi.t.xa.r.zi.m'],
     ['מְלָפְפוֹן', 'me.la.fe.fo.n'],
     ['פָּארְק', 'pa.r.k'],
   ])('keeps /a/ for the qamats before a shva in %s', expectUnits);
