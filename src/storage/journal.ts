@@ -130,7 +130,8 @@ export function createJournalledStorage(storage: KeyValueStorage): JournalledSto
         await writeJournal({ state: 'committed', changes: [...changes] });
         return result;
       } finally {
-        await recoverTransaction();
+        // The journal has decided the outcome. The next call repeats a recovery that fails here.
+        await finishTransaction().catch(() => undefined);
       }
     },
   };

@@ -1,3 +1,4 @@
+import { getBuiltInContent } from '@/data/builtInStations';
 import { AUDIO_ASSETS } from '@/data/generated/audioAssets';
 import { IMAGE_ASSETS } from '@/data/generated/imageAssets';
 import { ArchiveError } from '@/domain/backup/archiveError';
@@ -6,7 +7,6 @@ import { PRACTICE_STATION_ID } from '@/domain/schemas/attempt';
 import { getAssetId } from '@/domain/schemas/mediaUri';
 import type { CustomStation } from '@/domain/schemas/station';
 
-import { getBuiltInContent } from '@/data/builtInStations';
 
 const ASSET_IDS = new Set([...Object.keys(IMAGE_ASSETS), ...Object.keys(AUDIO_ASSETS)]);
 

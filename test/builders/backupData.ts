@@ -1,0 +1,68 @@
+import type { ItemDraft } from '@/domain/schemas/draft';
+import type { Feedback } from '@/domain/schemas/feedback';
+import type { CustomStation, Item } from '@/domain/schemas/station';
+
+const CREATED_AT = '2026-09-01T09:00:00.000Z';
+
+/** Returns an item whose photo and two recordings are media files named after `id`. */
+export function buildRecordedItem(id: string, overrides: Partial<Item> = {}): Item {
+  return {
+    id,
+    stationId: 'family',
+    word: 'סבתא',
+    imageUri: `media:${id}.jpg`,
+    audioUri: `media:${id}.m4a`,
+    segmentedAudioUri: `media:${id}-segmented.m4a`,
+    unitCount: 3,
+    openingUnit: 'sa',
+    closingUnit: 'ta',
+    rhymeGroup: null,
+    ...overrides,
+  };
+}
+
+/** The items have the ids `<stationId>-1`, `<stationId>-2` and so on. */
+export function buildRecordedStation(stationId = 'family', itemCount = 4): CustomStation {
+  return {
+    station: {
+      id: stationId,
+      title: 'המשפחה שלי',
+      iconId: 'sun',
+      builtIn: false,
+      order: 100,
+      hasDeletion: false,
+      createdAt: CREATED_AT,
+    },
+    items: Array.from({ length: itemCount }, (_, index) =>
+      buildRecordedItem(`${stationId}-${index + 1}`, { stationId, unitCount: (index % 4) + 2 }),
+    ),
+  };
+}
+
+export function buildUnsavedItem(overrides: Partial<ItemDraft> = {}): ItemDraft {
+  return {
+    kind: 'item',
+    id: 'draft-1',
+    stationId: 'family',
+    word: 'סבא',
+    imageUri: null,
+    audioUri: null,
+    segmentedAudioUri: null,
+    unitCount: null,
+    openingUnit: null,
+    closingUnit: null,
+    rhymeGroup: null,
+    ...overrides,
+  };
+}
+
+export function buildSavedFeedback(overrides: Partial<Feedback> = {}): Feedback {
+  return {
+    id: 'feedback-1',
+    text: 'הילדים אוהבים את הקטר',
+    rating: 5,
+    createdAt: CREATED_AT,
+    sharedAt: null,
+    ...overrides,
+  };
+}
