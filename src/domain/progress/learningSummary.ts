@@ -2,6 +2,7 @@ import { formatISO } from 'date-fns/formatISO';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import { z } from 'zod';
 
+import { getConsonant } from '../phonology/phonemes';
 import { isFirstTry, PRACTICE_STATION_ID, type Attempt } from '../schemas/attempt';
 import { exerciseTypeSchema, levelSchema } from '../schemas/exercise';
 import { idSchema } from '../schemas/primitives';
@@ -131,8 +132,4 @@ function updateMissedTargets(missedTargetIds: string[], attempt: Attempt): strin
   const otherIds = missedTargetIds.filter((id) => !attempt.targetIds.includes(id));
   if (isFirstTry(attempt)) return otherIds;
   return [...otherIds, ...attempt.targetIds].slice(-MISSED_TARGET_COUNT);
-}
-
-function getConsonant(unit: string): string {
-  return unit.replace(/[aeiou]$/, '');
 }

@@ -1,19 +1,28 @@
 import type { LearningSummary } from './learningSummary';
+import { getMissRate, getSoundInsights } from './soundInsights';
 import type { ReviewWeights } from '../rounds/round';
 import type { ExerciseType } from '../schemas/exercise';
 
-/** Returns how strongly the next pass of `exerciseType` prefers what the child missed. */
+/** The miss rate at which a consonant is reviewed in every pass that can target it. */
+const FULL_REVIEW_MISS_RATE = 0.5;
+
+/**
+ * Returns how strongly the next pass of `exerciseType` prefers what the child missed. A consonant
+ * missed as an opening sound is also reviewed as a closing sound, and conversely.
+ */
 export function getReviewWeights(
   summary: LearningSummary,
   exerciseType: ExerciseType,
 ): ReviewWeights {
-  const history = summary.skills[exerciseType];
+  const missedTargetIds = summary.skills[exerciseType]?.missedTargetIds ?? [];
+  const hasSounds = exerciseType === 'opening' || exerciseType === 'closing';
+  const sounds = hasSounds ? getSoundInsights(summary) : [];
   return {
-    byTargetId: Object.fromEntries((history?.missedTargetIds ?? []).map((id) => [id, 1])),
+    byTargetId: Object.fromEntries(missedTargetIds.map((id) => [id, 1])),
     byConsonant: Object.fromEntries(
-      Object.entries(history?.sounds ?? {}).map(([consonant, outcomes]) => [
-        consonant,
-        outcomes.filter((outcome) => outcome !== null).length / outcomes.length,
+      sounds.map((sound) => [
+        sound.consonant,
+        Math.min(1, getMissRate(sound) / FULL_REVIEW_MISS_RATE),
       ]),
     ),
   };

@@ -2,8 +2,9 @@ import { isConclusive } from './accuracy';
 import type { LearningSummary, SoundOutcome } from './learningSummary';
 import type { SoundExerciseType } from '../rounds/round';
 
-const MIN_WEAK_MISS_COUNT = 5;
-const MIN_WEAK_MISS_RATE = 0.35;
+const MIN_NOTABLE_MISS_COUNT = 3;
+const MIN_WEAK_MISS_COUNT = 6;
+const MIN_WEAK_MISS_RATE = 0.4;
 
 export interface Confusion {
   consonant: string;
@@ -45,6 +46,14 @@ export function getWeakSounds(summary: LearningSummary): SoundInsight[] {
   return getSoundInsights(summary)
     .filter(isWeak)
     .sort((first, second) => getMissRate(second) - getMissRate(first));
+}
+
+/** Returns the consonants with repeated misses, but too few rounds or misses for a conclusion. */
+export function getInconclusiveSounds(summary: LearningSummary): SoundInsight[] {
+  return getSoundInsights(summary)
+    .filter((sound) => sound.missCount >= MIN_NOTABLE_MISS_COUNT && !isWeak(sound))
+    .filter((sound) => getMissRate(sound) >= MIN_WEAK_MISS_RATE)
+    .sort((first, second) => second.missCount - first.missCount);
 }
 
 export function getMissRate({ missCount, roundCount }: SoundInsight): number {

@@ -1,5 +1,5 @@
 import { createHits, createMisses, summarize } from './summaryBuilders';
-import { getWeakSounds } from '../soundInsights';
+import { getInconclusiveSounds, getWeakSounds } from '../soundInsights';
 
 describe('getWeakSounds', () => {
   test('combines opening and closing rounds and counts what was chosen instead', () => {
@@ -44,4 +44,13 @@ describe('getWeakSounds', () => {
     );
     expect(getWeakSounds(summary).map((sound) => sound.consonant)).toEqual(['m', 'b']);
   });
+});
+
+test('getInconclusiveSounds lists repeated misses until the sound is weak', () => {
+  const summary = summarize(
+    createMisses(2, { targetSound: 'ba' }),
+    createMisses(3, { targetSound: 'ma' }),
+    createMisses(10, { targetSound: 'sa' }),
+  );
+  expect(getInconclusiveSounds(summary).map((sound) => sound.consonant)).toEqual(['m']);
 });

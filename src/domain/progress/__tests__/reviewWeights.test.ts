@@ -1,0 +1,28 @@
+import { createHits, createMisses, summarize } from './summaryBuilders';
+import { getReviewWeights } from '../reviewWeights';
+
+describe('getReviewWeights', () => {
+  test('prefers a missed target', () => {
+    const summary = summarize(createMisses(1, { targetIds: ['lion'] }), createHits(1));
+    expect(getReviewWeights(summary, 'opening').byTargetId).toEqual({ lion: 1 });
+  });
+
+  test('stops preferring a target after a first-try success', () => {
+    const summary = summarize(createMisses(1), createHits(1));
+    expect(getReviewWeights(summary, 'opening').byTargetId).toEqual({});
+  });
+
+  test('weights a consonant by its miss rate', () => {
+    const summary = summarize(
+      createMisses(1, { targetSound: 'sa' }),
+      createHits(3, { targetSound: 'sa' }),
+      createHits(1, { targetSound: 'ma' }),
+    );
+    expect(getReviewWeights(summary, 'opening').byConsonant).toEqual({ s: 0.5, m: 0 });
+  });
+
+  test('reviews a missed opening sound as a closing sound too', () => {
+    const summary = summarize(createMisses(1, { targetSound: 'sa' }));
+    expect(getReviewWeights(summary, 'closing').byConsonant).toEqual({ s: 1 });
+  });
+});
