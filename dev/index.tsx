@@ -2,11 +2,11 @@ import { registerRootComponent } from 'expo';
 import { View } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
-import { App } from '@/App';
-
 import { shouldShowPhoneFrame, showPhoneFrame } from './phoneFrame';
 import { loadSampleData } from './sampleData';
 import { createPreviewServices } from './services/createPreviewServices';
+
+import { App } from '@/App';
 
 // react-native-web resolves `start` and `end` styles from a View's `dir`, not the document's.
 const ROOT_PROPS = { dir: 'rtl', lang: 'he', style: { flex: 1 } };

@@ -1,11 +1,10 @@
-import { randomUUID } from 'expo-crypto';
-
 import { createExpoPhotos } from '@/services/photos/expoPhotos';
 import type { Services } from '@/services/services';
 import { createAppStateLifecycle } from '@/services/system/appStateLifecycle';
 import { createConsoleLogger } from '@/services/system/consoleLogger';
 import { createExpoPermissions } from '@/services/system/expoPermissions';
 import { createRepository } from '@/storage/createRepository';
+import { randomUUID } from 'expo-crypto';
 
 import { createBrowserAudioOutput } from './browserAudioOutput';
 import { createBrowserDocuments } from './browserDocuments';

@@ -1,6 +1,5 @@
-import { createStore, del, entries, get, set } from 'idb-keyval';
-
 import type { MediaStore } from '@/services/media/mediaStore';
+import { createStore, del, entries, get, set } from 'idb-keyval';
 
 import { waitForWrite } from './indexedDbStorage';
 

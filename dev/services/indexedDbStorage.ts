@@ -1,7 +1,6 @@
-import { createStore, del, get, keys, set } from 'idb-keyval';
-
 import { StorageWriteError } from '@/domain/storageWriteError';
 import type { KeyValueStorage } from '@/storage/keyValueStorage';
+import { createStore, del, get, keys, set } from 'idb-keyval';
 
 export async function waitForWrite(target: string, write: Promise<void>): Promise<void> {
   try {

@@ -3,8 +3,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 
-import { PROJECT_DIRECTORY, runExpo } from '../preview/expoCli';
 import type { Bundle, BundleFile, RequiredAsset } from './bundleChecks';
+import { PROJECT_DIRECTORY, runExpo } from '../preview/expoCli';
 
 const PLATFORMS = ['android', 'ios'] as const;
 const REQUIRED_ASSET_DIRECTORIES = ['assets/audio', 'assets/images'];

@@ -1,5 +1,3 @@
-import { expect, test } from '@jest/globals';
-
 import { findUnexpectedPermissions } from '../androidPermissions';
 
 const INTERNET_REQUEST = '<uses-permission\n android:name="android.permission.INTERNET" />';

@@ -1,5 +1,3 @@
-import { expect, test } from '@jest/globals';
-
 import { type Bundle, findBundleProblems, formatSizes } from '../bundleChecks';
 
 const CHIME = { path: 'assets/audio/effects/chime.m4a', hash: 'chime-hash' };

@@ -3,9 +3,9 @@ import { printToFileAsync } from 'expo-print';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 
 import type { Logger } from '../services';
-import { createWriteError } from '../system/diskSpace';
 import type { Documents, InputFile, OutputFile } from './documents';
 import { sanitizeFileName } from './sanitizeFileName';
+import { createWriteError } from '../system/diskSpace';
 
 const PICKED_FILE_NAME = 'picked';
 const A4_POINTS = { width: 595, height: 842 };
@@ -105,12 +105,15 @@ export function createExpoDocuments(createId: () => string, logger: Logger): Doc
       if (!result) return null;
 
       // An Android document provider may return a stream that cannot seek, so a copy is read.
+      let copy: File | undefined;
       try {
-        const copy = prepareTemporaryFile(PICKED_FILE_NAME);
+        copy = prepareTemporaryFile(PICKED_FILE_NAME);
         await result.copy(copy);
         return openTemporaryInputFile(copy);
       } catch (cause) {
-        throw createWriteError(PICKED_FILE_NAME, cause);
+        const error = createWriteError(PICKED_FILE_NAME, cause);
+        if (copy?.exists) copy.delete();
+        throw error;
       }
     },
   };

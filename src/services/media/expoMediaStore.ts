@@ -2,8 +2,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import { mediaUriSchema, toFileUri } from '@/domain/schemas/mediaUri';
 
-import { createWriteError } from '../system/diskSpace';
 import type { MediaStore } from './mediaStore';
+import { createWriteError } from '../system/diskSpace';
 
 function isValidFileName(fileName: string): boolean {
   return mediaUriSchema.safeParse(toFileUri(fileName)).success;

@@ -1,6 +1,7 @@
 import {
   AudioModule,
   type AudioRecorder,
+  type NativeAudioModule,
   type RecordingOptions,
   RecordingPresets,
   type RecordingStatus,
@@ -35,8 +36,8 @@ interface Recording {
 function createRecording(): Recording {
   // Unlike `useAudioRecorder`, the constructor expects the platform's options at the top level.
   const platformOptions = Platform.OS === 'ios' ? RECORDING_OPTIONS.ios : RECORDING_OPTIONS.android;
-  const { AudioRecorder: NativeRecorder } = AudioModule;
-  const recorder = new NativeRecorder({ ...RECORDING_OPTIONS, ...platformOptions });
+  const nativeModule: NativeAudioModule = AudioModule;
+  const recorder = new nativeModule.AudioRecorder({ ...RECORDING_OPTIONS, ...platformOptions });
   const finalStatus = new Promise<RecordingStatus>((resolve) => {
     recorder.addListener('recordingStatusUpdate', (status) => {
       if (status.isFinished) resolve(status);
