@@ -1,4 +1,4 @@
-import { normalizeHebrew, splitLetters } from './normalizeHebrew';
+import { normalizeHebrew } from './normalizeHebrew';
 import { getConsonant, getVowel, type Vowel } from './phonemes';
 
 export { VOWELS } from './phonemes';
@@ -30,6 +30,8 @@ const LETTERS_BY_CONSONANT: Record<string, string[]> = {
   t: ['ת', 'ט'],
 };
 
+const NON_LETTERS = /[^א-ת]/g;
+
 export const CONSONANTS: readonly string[] = Object.keys(LETTERS_BY_CONSONANT);
 
 /** The signs that first-grade readers teach first: kamatz, segol, hiriq, full holam and shuruk. */
@@ -49,12 +51,12 @@ function findLetter(sound: string, writtenLetter = ''): string {
 
 /** Returns the letter, without a vowel sign, that spells the opening `sound` of `word`. */
 export function getOpeningLetter(word: string, sound: string): string {
-  return findLetter(sound, splitLetters(word)[0]);
+  return findLetter(sound, word.replace(NON_LETTERS, '')[0]);
 }
 
 /** Returns the letter, without a vowel sign, that spells the closing `sound` of `word`. */
 export function getClosingLetter(word: string, sound: string): string {
-  const letters = splitLetters(word);
+  const letters = word.replace(NON_LETTERS, '');
   // A final vowel is written with a letter of its own, which follows the consonant's.
   const distanceFromEnd = getVowel(sound) === null ? 1 : 2;
   return findLetter(sound, letters[letters.length - distanceFromEnd]);

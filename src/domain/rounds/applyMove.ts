@@ -1,6 +1,6 @@
+import type { Move, Round, RoundState } from './round';
 import { MAX_COUNT_ANSWER, MAX_TRY_COUNT } from '../schemas/exercise';
 import type { Item } from '../schemas/station';
-import type { Move, Round, RoundState } from './round';
 
 const MISS_COUNT_FOR_HINT = 2;
 

@@ -1,7 +1,6 @@
 import type { Sound } from '../phonology/contrast';
 import { formatSound, formatSoundWithLetter } from '../phonology/letters';
 import { shuffle, shuffleWeighted } from '../random';
-import { getUnitAudioUri } from '../schemas/mediaUri';
 import { getDrawWeight, type BuildContext } from './buildContext';
 import { groupBy, sortBy } from './collections';
 import { fillSlots, type Slot } from './fillSlots';
@@ -9,6 +8,7 @@ import { getWordPenalty, LEVEL_PREFERENCES } from './levelPreferences';
 import { areMismatching, type SoundRule } from './matchRules';
 import type { Basket, BasketRound } from './round';
 import { removeDuplicates, toSound, type Word } from './word';
+import { getUnitAudioUri } from '../schemas/mediaUri';
 
 const BASKET_ROUND_COUNT = 3;
 const MIN_BASKET_COUNT = 2;

@@ -6,7 +6,7 @@ import { fillSlots, type Slot } from './fillSlots';
 import { getWordPenalty, LEVEL_PREFERENCES } from './levelPreferences';
 import { createOptionArranger } from './optionOrder';
 import type { BlendRound } from './round';
-import { areDistinguishable, areDuplicates, type Word } from './word';
+import { areDistinguishable, areDuplicates, countDistinctWords, type Word } from './word';
 
 export const MIN_CHOICE_DISTRACTOR_COUNT = 2;
 
@@ -53,6 +53,8 @@ function findDistractors(answer: Word, words: Word[], context: BuildContext): Wo
 }
 
 export function buildBlendRounds(words: Word[], context: BuildContext): BlendRound[] {
+  if (countDistinctWords(words) <= MIN_CHOICE_DISTRACTOR_COUNT) return [];
+
   const arrangeOptions = createOptionArranger(context.random);
   const usedSpellings = new Set<string>();
   const rounds: BlendRound[] = [];

@@ -1,8 +1,8 @@
-import { MIN_ROUND_COUNT, ROUNDS_PER_EXERCISE, type ExerciseType } from '../schemas/exercise';
-import type { StationContent } from '../schemas/station';
 import type { Exclusions } from './buildContext';
 import { buildExerciseRounds, createStationSource } from './exerciseRounds';
 import type { Round, RoundOptions } from './round';
+import { MIN_ROUND_COUNT, ROUNDS_PER_EXERCISE, type ExerciseType } from '../schemas/exercise';
+import type { StationContent } from '../schemas/station';
 
 /**
  * Returns the rounds of one exercise of a station, or none if fewer than two are possible.

@@ -1,13 +1,13 @@
 import { splitLetters } from '../phonology/normalizeHebrew';
 import { getUnits } from '../phonology/phonemes';
 import { shuffle, shuffleWeighted } from '../random';
-import { MAX_COUNT_ANSWER } from '../schemas/exercise';
-import type { Sentence } from '../schemas/station';
 import { getDrawWeight, type BuildContext } from './buildContext';
 import { groupBy, sortBy, uniqueBy } from './collections';
 import { getSentencePenalty, getWordPenalty } from './levelPreferences';
 import type { SegmentRound, WordCountRound } from './round';
 import { isStableAcrossPronunciations, type Word } from './word';
+import { MAX_COUNT_ANSWER } from '../schemas/exercise';
+import type { Sentence } from '../schemas/station';
 
 /** A final ע, or a final ח after a vowel letter, which takes a furtive patach. */
 const DISPUTED_SPELLING = /(ע|[וי]ח)$/;

@@ -1,5 +1,4 @@
 import { shuffle, shuffleWeighted } from '../random';
-import type { DeletionTask, StationContent } from '../schemas/station';
 import { MIN_CHOICE_DISTRACTOR_COUNT } from './blendRounds';
 import { getDrawWeight, type BuildContext } from './buildContext';
 import { uniqueBy } from './collections';
@@ -7,6 +6,7 @@ import { LEVEL_PREFERENCES } from './levelPreferences';
 import { createOptionArranger } from './optionOrder';
 import type { DeletionRound } from './round';
 import { areDistinguishable, areDuplicates, toWord, type Word } from './word';
+import type { DeletionTask, StationContent } from '../schemas/station';
 
 /** A task with its item ids resolved. */
 export interface Deletion {

@@ -1,7 +1,7 @@
-import type { Vowel } from '../phonology/phonemes';
 import type { Slot } from './fillSlots';
 import type { Similarity } from './levelPreferences';
 import type { Word } from './word';
+import type { Vowel } from '../phonology/phonemes';
 
 /** Returns the vowel of `word` that an exercise draws attention to. */
 export type VowelGetter = (word: Word) => Vowel | null;

@@ -1,5 +1,3 @@
-import { getVowel } from '../phonology/phonemes';
-import type { StationContent } from '../schemas/station';
 import { buildBasketRounds } from './basketRounds';
 import type { BuildContext } from './buildContext';
 import { buildExerciseRounds, createStationSource, type RoundSource } from './exerciseRounds';
@@ -8,6 +6,8 @@ import { buildPairRounds } from './pairRounds';
 import type { BasketRound, PairsRound, Round, RoundOptions, SoundExerciseType } from './round';
 import { getAnswerItems, getTargetSound, isConsonantOnlyRound } from './roundTargets';
 import { areDuplicates, toWord, type Word } from './word';
+import { getVowel } from '../phonology/phonemes';
+import type { StationContent } from '../schemas/station';
 
 /** Returns the data of `content` without the sentences and words that answer one of `rounds`. */
 function createSourceWithoutAnswers(content: StationContent, rounds: Round[]): RoundSource {

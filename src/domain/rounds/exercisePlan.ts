@@ -1,8 +1,8 @@
 import { createSeededRandom } from '../random';
-import { EXERCISE_TYPES, MIN_ROUND_COUNT, type ExerciseType } from '../schemas/exercise';
-import { MIN_PLAYABLE_ITEM_COUNT, type StationContent } from '../schemas/station';
 import { buildRounds } from './buildRounds';
 import { memoize } from './collections';
+import { EXERCISE_TYPES, MIN_ROUND_COUNT, type ExerciseType } from '../schemas/exercise';
+import { MIN_PLAYABLE_ITEM_COUNT, type StationContent } from '../schemas/station';
 
 const SHORTFALLS = {
   wordCount: 'sentences',

@@ -1,5 +1,3 @@
-import type { ExerciseType } from '../schemas/exercise';
-import type { Sentence, StationContent } from '../schemas/station';
 import { buildBasketRounds } from './basketRounds';
 import { buildBlendRounds } from './blendRounds';
 import { drawReviewConsonants, type BuildContext } from './buildContext';
@@ -10,6 +8,8 @@ import { getRhymeRule, getSoundRule, type SoundRule } from './matchRules';
 import { buildPairRounds } from './pairRounds';
 import type { Round } from './round';
 import { toWord, type Word } from './word';
+import type { ExerciseType } from '../schemas/exercise';
+import type { Sentence, StationContent } from '../schemas/station';
 
 /** The data that rounds are drawn from. An exercise calls only the getter that it needs. */
 export interface RoundSource {

@@ -1,6 +1,6 @@
+import type { Word } from './word';
 import type { Level } from '../schemas/exercise';
 import type { Sentence } from '../schemas/station';
-import type { Word } from './word';
 
 /** How near in sound a distractor is to the answer. */
 export type Similarity = 'unrelated' | 'related' | 'close';

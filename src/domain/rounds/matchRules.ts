@@ -1,11 +1,10 @@
-import { areSoundsContrasted, getConfusionClass, type Sound } from '../phonology/contrast';
-import { getClosingLetter, getOpeningLetter } from '../phonology/letters';
-import { getClosingUnit, getConsonant, getOpeningUnit, getRhymeGroup } from '../phonology/phonemes';
 import type { Exclusions } from './buildContext';
-import { memoize } from './collections';
 import type { VowelGetter } from './distractorSlots';
 import type { SoundExerciseType } from './round';
 import { isStableAcrossPronunciations, type Word } from './word';
+import { areSoundsContrasted, getConfusionClass, type Sound } from '../phonology/contrast';
+import { getClosingLetter, getOpeningLetter } from '../phonology/letters';
+import { getClosingUnit, getConsonant, getOpeningUnit, getRhymeGroup } from '../phonology/phonemes';
 
 /** Defines when two words match in a pairs or basket round. */
 export interface MatchRule {
@@ -56,7 +55,7 @@ const OPENING_RULE: SoundRule = {
   isUsable: (word) => isStableAcrossPronunciations(word, getOpeningUnit),
   areContrasted: (first, second) => areSoundsContrasted(first.opening, second.opening),
   getVowel: (word) => word.opening.vowel,
-  getLetter: memoize((word) => getOpeningLetter(word.spelling, word.opening.symbol)),
+  getLetter: (word) => getOpeningLetter(word.spelling, word.opening.symbol),
 };
 
 function removeVowel({ consonant }: Sound): Sound {
@@ -80,7 +79,7 @@ const CLOSING_RULE: SoundRule = {
   isUsable: (word) => isStableAcrossPronunciations(word, getClosingUnit),
   areContrasted: (first, second) => areSoundsContrasted(first.closing, second.closing),
   getVowel: (word) => word.lastVowel,
-  getLetter: memoize((word) => getClosingLetter(word.spelling, word.closing.symbol)),
+  getLetter: (word) => getClosingLetter(word.spelling, word.closing.symbol),
 };
 
 const CLOSING_CONSONANT_RULE: SoundRule = {

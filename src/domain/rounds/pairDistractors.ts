@@ -1,4 +1,3 @@
-import { shuffle } from '../random';
 import type { BuildContext } from './buildContext';
 import { createDistractorSlot } from './distractorSlots';
 import { fillSlots, type Slot } from './fillSlots';
@@ -6,12 +5,13 @@ import { LEVEL_PREFERENCES } from './levelPreferences';
 import { areMatching, areMismatching, type MatchRule } from './matchRules';
 import { areDuplicates, type Word } from './word';
 
-const MIN_DISTRACTOR_COUNT = 2;
+export const MIN_PICTURE_COUNT = 4;
+const MIN_DISTRACTOR_COUNT = MIN_PICTURE_COUNT - 2;
 
 /**
  * Returns the other pictures of a pairs round whose target pair holds `targets`, or null if
  * `words` cannot bring the round to four pictures. In order of preference, they are words that
- * match nothing, a second pair, or, without exclusions, any words.
+ * match nothing, a second pair, or, without exclusions, any words. Earlier words win ties.
  */
 export function findPairDistractors(
   targets: Word[],
@@ -20,7 +20,7 @@ export function findPairDistractors(
   context: BuildContext,
 ): Word[] | null {
   const search = {
-    candidates: shuffle(words, context.random),
+    candidates: words,
     fixed: targets,
     minCount: MIN_DISTRACTOR_COUNT,
   };

@@ -5,9 +5,9 @@ import { groupBy, sortBy } from './collections';
 import { getWordPenalty } from './levelPreferences';
 import { areMatching, type MatchRule } from './matchRules';
 import { createOptionArranger } from './optionOrder';
-import { findPairDistractors } from './pairDistractors';
+import { findPairDistractors, MIN_PICTURE_COUNT } from './pairDistractors';
 import type { MatchingPair, PairsRound } from './round';
-import { areDuplicates, type Word } from './word';
+import { areDuplicates, countDistinctWords, type Word } from './word';
 
 type WordPair = [Word, Word];
 
@@ -98,6 +98,8 @@ export function buildPairRounds(
 ): PairsRound[] {
   const { random, roundLimit } = context;
   const words = allWords.filter(rule.isUsable);
+  if (countDistinctWords(words) < MIN_PICTURE_COUNT) return [];
+
   const groups = groupBy(options.targets?.filter(rule.isUsable) ?? words, rule.getKey);
   const arrangeOptions = createOptionArranger(random);
   const roundsByTarget = new Map<string, PairsRound>();
@@ -107,7 +109,7 @@ export function buildPairRounds(
       if (roundsByTarget.size === roundLimit) return;
       const targetKey = [pair[0].spelling, pair[1].spelling].sort().join(':');
       if (roundsByTarget.has(targetKey) || areDuplicates(...pair)) continue;
-      const distractors = findPairDistractors(pair, words, rule, context);
+      const distractors = findPairDistractors(pair, shuffle(words, random), rule, context);
       if (!distractors) continue;
       roundsByTarget.set(targetKey, createRound(pair, arrangeOptions(pair, distractors), rule));
     }

@@ -1,9 +1,4 @@
-import { CONSONANTS } from '../phonology/letters';
-import { getConsonant } from '../phonology/phonemes';
 import { createSeededRandom } from '../random';
-import { MIN_ROUND_COUNT, ROUNDS_PER_EXERCISE, type ExerciseType } from '../schemas/exercise';
-import type { PracticePlan } from '../schemas/practice';
-import type { StationContent } from '../schemas/station';
 import type { BuildContext } from './buildContext';
 import { groupBy, uniqueBy } from './collections';
 import { getDeletions } from './deletionRounds';
@@ -12,6 +7,11 @@ import { getSoundRule, OPENING_CONSONANT_RULE, type SoundRule } from './matchRul
 import { buildPairRounds } from './pairRounds';
 import type { Round, RoundOptions } from './round';
 import { toWord, type Word } from './word';
+import { CONSONANTS } from '../phonology/letters';
+import { getConsonant } from '../phonology/phonemes';
+import { MIN_ROUND_COUNT, ROUNDS_PER_EXERCISE, type ExerciseType } from '../schemas/exercise';
+import type { PracticePlan } from '../schemas/practice';
+import type { StationContent } from '../schemas/station';
 
 /** An adult's rhyme tag has a meaning only within its station. */
 function scopeRhymeGroup(word: Word): Word {

@@ -1,8 +1,8 @@
+import type { Move, PairsRound, Round, RoundState } from './round';
+import { getTargetIds, getTargetSound, isConsonantOnlyRound } from './roundTargets';
 import { getConsonant } from '../phonology/phonemes';
 import type { Attempt } from '../schemas/attempt';
 import { MAX_TRY_COUNT } from '../schemas/exercise';
-import type { Move, PairsRound, Round, RoundState } from './round';
-import { getTargetIds, getTargetSound, isConsonantOnlyRound } from './roundTargets';
 
 type RoundResult = Pick<
   Attempt,

@@ -1,5 +1,5 @@
-import type { Item } from '../schemas/station';
 import type { Round } from './round';
+import type { Item } from '../schemas/station';
 
 /** Returns the items that `round` asks about: none in word count, and two in pairs. */
 function getTargetItems(round: Round): Item[] {

@@ -1,8 +1,8 @@
+import { memoize } from './collections';
 import { getConfusionClass, type Sound } from '../phonology/contrast';
 import { stripPoints } from '../phonology/normalizeHebrew';
 import { getConsonant, getUnits, getVowel, type Vowel } from '../phonology/phonemes';
 import type { Item } from '../schemas/station';
-import { memoize } from './collections';
 
 /** An item with the derived values that the round builders compare. */
 export interface Word {
@@ -54,6 +54,13 @@ export function removeDuplicates(words: Word[]): Word[] {
     keys.forEach((key) => seenKeys.add(key));
     return true;
   });
+}
+
+/** Returns an upper bound on how many of `words` can appear in one round. */
+export function countDistinctWords(words: Word[]): number {
+  const spellings = new Set(words.map((word) => word.spelling));
+  const pictures = new Set(words.map((word) => word.item.imageUri));
+  return Math.min(spellings.size, pictures.size);
 }
 
 /** Returns true unless the alternate pronunciation of `word` changes the result of `derive`. */
