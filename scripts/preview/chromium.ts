@@ -18,7 +18,8 @@ const CHROMIUM_FLAGS = [
 function findChromium(): string {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
 
-  const executablePath = (process.env.PATH ?? '')
+  const searchPath: string = process.env.PATH ?? '';
+  const executablePath = searchPath
     .split(path.delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
     .find((candidate) => fs.existsSync(candidate));
