@@ -1,10 +1,10 @@
 import fs from 'node:fs';
 import { z } from 'zod';
 
+import type { ClipSource } from './clipSource';
 import { generateAssetMap } from '../assets/assetMap';
 import { listFiles, readTextFile, resolveProjectPath, writeFileAtomically } from '../assets/files';
-import { getOutputStatus, type OutputStatus } from '../assets/manifest';
-import type { ClipSource } from './clipSource';
+import { getOutputStatus, hashSource, type OutputStatus } from '../assets/manifest';
 
 const AUDIO_DIRECTORY = 'assets/audio';
 const CLIP_EXTENSION = '.m4a';
@@ -44,15 +44,28 @@ export function readAudioManifest(): AudioManifest {
   return audioManifestSchema.parse(JSON.parse(readTextFile(AUDIO_MANIFEST_PATH)));
 }
 
-/** Compares `sources` with the last build and with the files on disk. The keys are clip ids. */
+export function readClipFile(clipId: string): Buffer {
+  return fs.readFileSync(resolveProjectPath(getClipPath(clipId)));
+}
+
+/**
+ * Compares `sources` with the last build and with the files on disk. The keys are clip ids.
+ * A file that differs from the one that the build wrote and measured is stale.
+ */
 export function getAudioStatus(
   sources: readonly ClipSource[],
   manifest: AudioManifest,
 ): OutputStatus {
+  const existingIds = listExistingClipIds();
+  const recordedEntries = existingIds.flatMap((clipId) => {
+    const record = manifest[clipId];
+    const isUnmodified = record?.fileHash === hashSource(readClipFile(clipId));
+    return isUnmodified ? [[clipId, record.sourceHash]] : [];
+  });
   return getOutputStatus(
     Object.fromEntries(sources.map((source) => [source.clipId, source.sourceHash])),
-    Object.fromEntries(Object.entries(manifest).map(([id, record]) => [id, record.sourceHash])),
-    listExistingClipIds(),
+    Object.fromEntries(recordedEntries),
+    existingIds,
   );
 }
 

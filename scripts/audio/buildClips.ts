@@ -1,7 +1,5 @@
 import fs from 'node:fs';
 
-import { resolveProjectPath, writeFileAtomically } from '../assets/files';
-import { hashSource } from '../assets/manifest';
 import {
   type AudioManifest,
   type ClipRecord,
@@ -15,6 +13,8 @@ import type { ClipSource, RenderedClip } from './clipSource';
 import { type EncodedClip, encodeClips } from './ffmpeg';
 import { runConcurrently } from './runProgram';
 import { convertSamplesToMs, measureActiveRmsDb, measurePeakDb } from './signal';
+import { resolveProjectPath, writeFileAtomically } from '../assets/files';
+import { hashSource } from '../assets/manifest';
 
 const MAX_PROCESS_COUNT = 3;
 const BATCH_SIZE = 24;

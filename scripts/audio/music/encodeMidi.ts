@@ -6,7 +6,8 @@ const DEFAULT_ARTICULATION = 0.9;
 /** fluidsynth stops rendering at the last event, so the file extends past the last note. */
 const TAIL_BEAT_COUNT = 6;
 
-const STATUS = { noteOff: 0x80, noteOn: 0x90, programChange: 0xc0 };
+const STATUS = { noteOff: 0x80, noteOn: 0x90, controlChange: 0xb0, programChange: 0xc0 };
+const REVERB_SEND = { controller: 91, value: 48 };
 const SET_TEMPO = [0xff, 0x51, 0x03];
 const END_OF_TRACK = [0xff, 0x2f, 0x00];
 
@@ -46,7 +47,11 @@ function listTrackEvents(track: Track, trackIndex: number): MidiEvent[] {
       bytes: [STATUS.noteOff | channel, key, 0],
     },
   ]);
-  return [{ tick: 0, bytes: [STATUS.programChange | channel, program] }, ...noteEvents];
+  return [
+    { tick: 0, bytes: [STATUS.programChange | channel, program] },
+    { tick: 0, bytes: [STATUS.controlChange | channel, REVERB_SEND.controller, REVERB_SEND.value] },
+    ...noteEvents,
+  ];
 }
 
 /** Encodes `score` as a format 0 Standard MIDI File. Each track takes the channel of its index. */

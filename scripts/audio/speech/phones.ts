@@ -45,7 +45,7 @@ export function convertWordToSegments(word: Word): Segment[] {
   return word.flatMap(({ consonant, vowel, isStressed }, index): Segment[] => {
     const onset: Segment = { symbol: getHb2Symbol(consonant), kind: 'consonant' };
     if (!vowel) {
-      const isMergedGlide = consonant === 'y' && word[index - 1]?.vowel !== undefined;
+      const isMergedGlide = consonant === 'y' && Boolean(word[index - 1]?.vowel);
       return consonant === '?' || isMergedGlide ? [] : [onset];
     }
     const nextUnit = word[index + 1];

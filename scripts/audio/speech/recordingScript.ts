@@ -1,9 +1,10 @@
 import Papa from 'papaparse';
 
+import { formatSound } from '@/domain/phonology/letters';
+import { getUnits, getVowel } from '@/domain/phonology/phonemes';
+
 import type { SpeechStyle } from './planSpeech';
 import type { SpeechClip } from './speechClips';
-import { spellPhonemes } from './spellPhonemes';
-import { parseWord } from './transcription';
 
 /** Makes Excel read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -18,12 +19,12 @@ const DIRECTIONS: Record<Exclude<SpeechStyle, 'units'>, string> = {
 
 function getDirection({ phonemes, style }: SpeechClip): string {
   if (style !== 'units') return DIRECTIONS[style];
-  const units = parseWord(phonemes);
+  const units = getUnits(phonemes);
   if (units.length > 1) {
-    const spelledUnits = phonemes.split('.').map(spellPhonemes).join(' – ');
+    const spelledUnits = units.map(formatSound).join(' – ');
     return `כל צליל לחוד, עם הפסקה של חצי שנייה בין הצלילים: ${spelledUnits}`;
   }
-  return units[0]?.vowel ? 'הצליל בלבד, לא שם האות.' : 'העיצור בלבד, בלי תנועה ובלי שם האות.';
+  return getVowel(phonemes) ? 'הצליל בלבד, לא שם האות.' : 'העיצור בלבד, בלי תנועה ובלי שם האות.';
 }
 
 /** Formats `clips` as a CSV file for a Hebrew-speaking narrator. */
@@ -32,6 +33,7 @@ export function formatRecordingScript(clips: readonly SpeechClip[]): string {
     clip.clipId,
     clip.text,
     getDirection(clip),
+    // Without the slashes, a spreadsheet would hide a leading stress mark.
     `/${clip.phonemes}/`,
   ]);
   return `${BYTE_ORDER_MARK}${Papa.unparse({ fields: HEADER, data })}\r\n`;

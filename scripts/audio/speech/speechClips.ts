@@ -6,17 +6,20 @@ import {
   type StationFile,
   stationFileSchema,
 } from '@/data/contentSchemas';
+import { CONSONANTS, formatSound } from '@/domain/phonology/letters';
+import { getUnits, VOWELS } from '@/domain/phonology/phonemes';
 
 import { listFiles, readTextFile } from '../../assets/files';
 import type { Encoding } from '../clipSource';
 import type { SpeechStyle } from './planSpeech';
-import { spellPhonemes } from './spellPhonemes';
-import { CONSONANTS, VOWELS } from './transcription';
 
-/** The `fast` coder exceeds the nominal bit rate during speech and spends almost none on pauses. */
+/**
+ * With `-q:a 1`, the `fast` coder gives each frame of speech the same bit rate and pauses almost
+ * none. The default rate control spends the bits saved in a pause, and starves continuous speech.
+ */
 export const SPEECH_ENCODING: Encoding = {
   sampleRate: 22_050,
-  encoderArgs: ['-b:a', '20k', '-aac_coder', 'fast', '-aac_pns', '0', '-cutoff', '8500'],
+  encoderArgs: ['-b:a', '40k', '-q:a', '1', '-aac_coder', 'fast', '-cutoff', '8500'],
 };
 
 const SPEECH_RMS_DB = -20;
@@ -70,7 +73,7 @@ function createClip(
 
 /** `?` is not valid in an asset name, so the clip id has `q` in its place. */
 function createUnitClip(unit: string): SpeechClip {
-  const content = { text: spellPhonemes(unit), phonemes: unit };
+  const content = { text: formatSound(unit), phonemes: unit };
   return createClip(`units/${unit.replace('?', 'q')}`, 'units', content);
 }
 
@@ -89,7 +92,10 @@ function listStationClips(station: SpeechContent['stations'][number]): SpeechCli
       createClip(`sentences/${sentence.id}`, 'sentence', sentence),
     ),
     ...station.deletionTasks.map(({ id, syllablePhonemes: phonemes }) =>
-      createClip(`syllables/${id}`, 'word', { text: spellPhonemes(phonemes), phonemes }),
+      createClip(`syllables/${id}`, 'word', {
+        text: getUnits(phonemes).map(formatSound).join(''),
+        phonemes,
+      }),
     ),
   ];
 }
@@ -118,6 +124,6 @@ export function listSpeechClips({ lexicon, stations, prompts }: SpeechContent): 
 /** Returns how many start times the app needs for `clip`: one per word or unit, or none. */
 export function getTimingCount({ clipId, phonemes }: SpeechClip): number {
   if (clipId.startsWith('sentences/')) return phonemes.split(' ').length;
-  if (clipId.startsWith('segmented/')) return phonemes.split('.').length;
+  if (clipId.startsWith('segmented/')) return getUnits(phonemes).length;
   return 0;
 }

@@ -1,9 +1,12 @@
+import { CONSONANTS } from '@/domain/phonology/letters';
+import { getConsonant, getVowel, type Vowel } from '@/domain/phonology/phonemes';
+
 /** Ends a phrase. The question token is doubled because `?` is the glottal onset. */
 export type Boundary = ',' | '.' | '!' | '??';
 
 export interface Unit {
   consonant: string;
-  vowel?: string;
+  vowel: Vowel | null;
   isStressed: boolean;
 }
 
@@ -14,21 +17,17 @@ export interface Phrase {
   boundary: Boundary;
 }
 
-export const VOWELS = ['a', 'e', 'i', 'o', 'u'];
-export const CONSONANTS = '? b v g d h z x t y k l m n s p f ts r sh j zh ch'.split(' ');
-
-const UNIT_PATTERN = /^('?)([^aeiou]+)([aeiou]?)$/;
-
 function isBoundary(token: string): token is Boundary {
   return [',', '.', '!', '??'].includes(token);
 }
 
 /** Parses one word, such as `sha.'lo.m`. A word without a stress mark is unaccented. */
 export function parseWord(phonemes: string): Word {
-  return phonemes.split('.').map((unit) => {
-    const [, stressMark, consonant = '', vowel] = UNIT_PATTERN.exec(unit) ?? [];
+  return phonemes.split('.').map((markedUnit) => {
+    const unit = markedUnit.replace(/^'/, '');
+    const consonant = getConsonant(unit);
     if (!CONSONANTS.includes(consonant)) throw new Error(`Invalid unit "${unit}" in "${phonemes}"`);
-    return { consonant, vowel: vowel || undefined, isStressed: stressMark === "'" };
+    return { consonant, vowel: getVowel(unit), isStressed: unit !== markedUnit };
   });
 }
 
