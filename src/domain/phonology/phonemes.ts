@@ -9,6 +9,8 @@ const STRESS_MARK = "'";
 export const VOWELS = ['a', 'e', 'i', 'o', 'u'] as const;
 export type Vowel = (typeof VOWELS)[number];
 
+const VOWELS_BY_SYMBOL = new Map<string, Vowel>(VOWELS.map((vowel) => [vowel, vowel]));
+
 /** The plural and dual suffixes. Two words do not rhyme on one of these alone. */
 const PLURAL_SUFFIXES = ['im', 'ot', 'ayim'];
 
@@ -27,8 +29,7 @@ export function getClosingUnit(phonemes: string): string {
 
 /** Returns null when `unit` is a bare consonant. */
 export function getVowel(unit: string): Vowel | null {
-  const lastSymbol = unit[unit.length - 1];
-  return VOWELS.find((vowel) => vowel === lastSymbol) ?? null;
+  return VOWELS_BY_SYMBOL.get(unit.charAt(unit.length - 1)) ?? null;
 }
 
 export function getConsonant(unit: string): string {

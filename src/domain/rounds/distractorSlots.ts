@@ -18,7 +18,9 @@ export function createDistractorSlot(
     sharesVowel(word, others) ||
     others.some((other) => other.units.some((unit) => word.units.includes(unit)));
 
-  switch (similarity) {
+  // Without a known vowel to share, a shared unit is as close as a distractor can be.
+  const isVowelKnown = targets.some((target) => getVowel(target) !== null);
+  switch (similarity === 'close' && !isVowelKnown ? 'related' : similarity) {
     case 'unrelated':
       return (word, chosen) => (isRelated(word, targets) ? 2 : Number(isRelated(word, chosen)));
     case 'related':
