@@ -24,7 +24,7 @@ import {
 import { removeChild, removeStation } from './deletions';
 import { mergeImportedData } from './importMerge';
 import { createJournalledStorage } from './journal';
-import { getMemberKey, NOTICES_KEY, SETTINGS_KEY } from './keys';
+import { DISMISSED_KEY, getMemberKey, NOTICES_KEY, SETTINGS_KEY } from './keys';
 import type { KeyValueStorage } from './keyValueStorage';
 import { readReferencedFileNames } from './mediaReferences';
 import { MIGRATION_STEPS, readFormatVersion, runMigrations } from './migrations';
@@ -34,6 +34,7 @@ import { createSerialQueue } from './serialQueue';
 import { createValidatedStorage, type ValidatedStorage } from './validatedStorage';
 
 const noticesSchema = z.array(noticeSchema);
+const dismissedKeysSchema = z.array(z.string());
 
 export function createRepository(keyValueStorage: KeyValueStorage): Repository {
   const enqueue = createSerialQueue();
@@ -70,8 +71,17 @@ export function createRepository(keyValueStorage: KeyValueStorage): Repository {
       }),
     getUnreadableKeys: () =>
       runCall(async () => {
+        const dismissedKeys = await storage.readValue(DISMISSED_KEY, dismissedKeysSchema);
+        const keys = (await readPreservedValues(journalledStorage))
+          .filter(({ preservedKey }) => !dismissedKeys?.includes(preservedKey))
+          .map(({ key }) => key);
+        return [...new Set([...keys, ...unpreservedKeys])];
+      }),
+    dismissUnreadableKeys: () =>
+      runCall(async () => {
         const preservedValues = await readPreservedValues(journalledStorage);
-        return [...new Set([...preservedValues.map(({ key }) => key), ...unpreservedKeys])];
+        const dismissedKeys = preservedValues.map(({ preservedKey }) => preservedKey);
+        await storage.writeValue(DISMISSED_KEY, dismissedKeysSchema, dismissedKeys);
       }),
     getReferencedFileNames: () => runCall(() => readReferencedFileNames(storage)),
 

@@ -1,3 +1,5 @@
+import type { StoredValueName } from '@/domain/backup/storedValueName';
+
 // docs/data_format.md describes the value under each key.
 
 const NAMESPACE = '@tslili/';
@@ -7,6 +9,7 @@ export type CollectionName = 'profile' | 'station' | 'draft' | 'feedback';
 export const VERSION_KEY = `${NAMESPACE}version`;
 export const SETTINGS_KEY = `${NAMESPACE}settings`;
 export const NOTICES_KEY = `${NAMESPACE}notices`;
+export const DISMISSED_KEY = `${NAMESPACE}dismissed`;
 export const JOURNAL_KEY = `${NAMESPACE}journal`;
 export const STAGED_PREFIX = `${NAMESPACE}staged/`;
 export const PRESERVED_PREFIX = `${NAMESPACE}preserved/`;
@@ -46,4 +49,19 @@ export function getPreservedKey(key: string, copyIndex: number): string {
 
 export function getOriginalKey(preservedKey: string): string {
   return preservedKey.slice(PRESERVED_PREFIX.length).replace(/^\d+\//, '');
+}
+
+export function parseKey(key: string): StoredValueName {
+  const [kind, id = ''] = key.slice(NAMESPACE.length).split('/');
+  switch (kind) {
+    case 'profile':
+    case 'history':
+    case 'station':
+    case 'draft':
+    case 'feedback':
+    case 'settings':
+      return { kind, id };
+    default:
+      return { kind: 'internal', id: '' };
+  }
 }

@@ -7,9 +7,10 @@ import { parseJson } from './parseJson';
 const INDEX_KEY = getIndexKey('preserved');
 const indexSchema = z.array(z.string().startsWith(PRESERVED_PREFIX));
 
-/** The raw text of an unreadable value, and the key under which it was found. */
+/** The raw text of an unreadable value that was found under `key`. */
 export interface PreservedValue {
   key: string;
+  preservedKey: string;
   text: string;
 }
 
@@ -59,7 +60,7 @@ export async function readPreservedValues(storage: KeyValueStorage): Promise<Pre
   const values: PreservedValue[] = [];
   for (const preservedKey of await readIndex(storage)) {
     const text = await storage.getItem(preservedKey);
-    if (text !== null) values.push({ key: getOriginalKey(preservedKey), text });
+    if (text !== null) values.push({ key: getOriginalKey(preservedKey), preservedKey, text });
   }
   return values;
 }

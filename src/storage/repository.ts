@@ -29,6 +29,8 @@ export interface Repository {
    */
   open(): Promise<void>;
   getUnreadableKeys(): Promise<string[]>;
+  /** Stops listing the values preserved so far. Their copies are kept. */
+  dismissUnreadableKeys(): Promise<void>;
   /** Returns the media files that a station, a draft or a preserved value refers to. */
   getReferencedFileNames(): Promise<Set<string>>;
 

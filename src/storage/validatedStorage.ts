@@ -22,9 +22,15 @@ export function createValidatedStorage(
   raw: KeyValueStorage,
   unpreservedKeys: Set<string>,
 ): ValidatedStorage {
+  /** Saves parsing a value again when it is read and then replaced, as it is after every round. */
+  let lastReadable: { key: string; text: string } | null = null;
+
   async function preserveIfUnreadable(key: string, schema: z.ZodType): Promise<void> {
     const text = await raw.getItem(key);
-    if (text !== null && parseJson(text, schema) === null) await preserveValue(raw, key, text);
+    const isKnownReadable = key === lastReadable?.key && text === lastReadable.text;
+    if (text !== null && !isKnownReadable && parseJson(text, schema) === null) {
+      await preserveValue(raw, key, text);
+    }
     unpreservedKeys.delete(key);
   }
 
@@ -33,8 +39,12 @@ export function createValidatedStorage(
 
     async readValue(key, schema) {
       const text = await raw.getItem(key);
+      if (text === null) return null;
       const value = parseJson(text, schema);
-      if (text === null || value !== null) return value;
+      if (value !== null) {
+        lastReadable = { key, text };
+        return value;
+      }
       try {
         await preserveValue(raw, key, text);
       } catch (error) {

@@ -62,10 +62,17 @@ export function cloneDevice({ storage, media }: Device): Device {
   return createDevice({ values: storage.values, files: media.files });
 }
 
-export async function addStation(services: Services, customStation: CustomStation): Promise<void> {
-  for (const fileName of getFileNames(customStation.items)) {
-    await services.media.writeBytes(fileName, new TextEncoder().encode(`Contents of ${fileName}`));
+export async function addStationFiles(
+  { media }: Services,
+  { items }: CustomStation,
+): Promise<void> {
+  for (const fileName of getFileNames(items)) {
+    await media.writeBytes(fileName, new TextEncoder().encode(`Contents of ${fileName}`));
   }
+}
+
+export async function addStation(services: Services, customStation: CustomStation): Promise<void> {
+  await addStationFiles(services, customStation);
   await services.repository.saveCustomStation(customStation);
 }
 

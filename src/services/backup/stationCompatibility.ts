@@ -7,7 +7,6 @@ import { PRACTICE_STATION_ID } from '@/domain/schemas/attempt';
 import { getAssetId } from '@/domain/schemas/mediaUri';
 import type { CustomStation } from '@/domain/schemas/station';
 
-
 const ASSET_IDS = new Set([...Object.keys(IMAGE_ASSETS), ...Object.keys(AUDIO_ASSETS)]);
 
 /** Throws `ArchiveError` when the station has a reserved id or needs an asset that is not bundled. */

@@ -71,6 +71,14 @@ test('an unreadable value is reported on a full disk', async () => {
   expect(await repository.getUnreadableKeys()).toEqual([SETTINGS_KEY]);
 });
 
+test('a dismissed value is no longer listed, and its copy is kept', async () => {
+  const device = await restartWithText(SETTINGS_KEY);
+  await device.repository.saveSettings(DEFAULT_SETTINGS);
+  await device.repository.dismissUnreadableKeys();
+  expect(await device.repository.getUnreadableKeys()).toEqual([]);
+  expect(countCopies(device)).toBe(1);
+});
+
 test('an unreadable profile hides no other profile', async () => {
   const { repository } = await restartWithText(getMemberKey('profile', 'child-1'));
   expect((await repository.getProfiles()).map(({ id }) => id)).toEqual(['child-2']);

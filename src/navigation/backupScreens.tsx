@@ -1,0 +1,40 @@
+import { BackupScreen } from '@/components/backup/BackupScreen';
+import { ImportScreen } from '@/components/backup/ImportScreen';
+import { StationShareScreen } from '@/components/backup/StationShareScreen';
+import { BACKUP_STRINGS } from '@/data/strings/backupStrings';
+
+import { Stack } from './routes';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      /** Reached only from `Backup`. */
+      Restore: undefined;
+    }
+  }
+}
+
+export const backupScreens = (
+  <>
+    <Stack.Screen
+      name="Backup"
+      component={BackupScreen}
+      options={{ title: BACKUP_STRINGS.backupTitle }}
+    />
+    <Stack.Screen
+      name="Restore"
+      component={ImportScreen}
+      options={{ title: BACKUP_STRINGS.restoreTitle }}
+    />
+    <Stack.Screen
+      name="StationImport"
+      component={ImportScreen}
+      options={{ title: BACKUP_STRINGS.stationImportTitle }}
+    />
+    <Stack.Screen
+      name="StationShare"
+      component={StationShareScreen}
+      options={{ title: BACKUP_STRINGS.shareTitle }}
+    />
+  </>
+);
