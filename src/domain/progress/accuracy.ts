@@ -27,3 +27,10 @@ export function rateScore(score: Score): Rating {
   if (score.roundCount === 0) return 'unplayed';
   return isConclusive(score) ? getAccuracyBand(score) : 'insufficient';
 }
+
+export function sumScores(scores: Score[]): Score {
+  return {
+    roundCount: scores.reduce((sum, score) => sum + score.roundCount, 0),
+    firstTryCount: scores.reduce((sum, score) => sum + score.firstTryCount, 0),
+  };
+}

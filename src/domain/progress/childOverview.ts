@@ -7,6 +7,14 @@ import type { ChildProfile } from '../schemas/profile';
 
 export const INACTIVE_DAY_COUNT = 14;
 
+const OVERVIEW_STATUSES = ['needsHelp', 'inactive', 'active'] as const;
+export type OverviewStatus = (typeof OVERVIEW_STATUSES)[number];
+
+export interface OverviewSection {
+  status: OverviewStatus;
+  overviews: ChildOverview[];
+}
+
 /** One row of the group overview. */
 export interface ChildOverview {
   profile: ChildProfile;
@@ -40,11 +48,22 @@ export function getChildOverview(
   };
 }
 
-/** Orders children who need help first, then inactive children, and by name within each set. */
-export function compareByAttention(first: ChildOverview, second: ChildOverview): number {
-  return (
-    Number(second.needsHelp) - Number(first.needsHelp) ||
-    Number(second.isInactive) - Number(first.isInactive) ||
-    first.profile.name.localeCompare(second.profile.name, 'he')
+function getStatus({ needsHelp, isInactive }: ChildOverview): OverviewStatus {
+  if (needsHelp) return 'needsHelp';
+  return isInactive ? 'inactive' : 'active';
+}
+
+/** Returns one section per status, the most urgent first, with its children in name order. */
+export function groupByStatus(overviews: ChildOverview[]): OverviewSection[] {
+  const sorted = [...overviews].sort((first, second) =>
+    compareNames(first.profile, second.profile),
   );
+  return OVERVIEW_STATUSES.map((status) => ({
+    status,
+    overviews: sorted.filter((overview) => getStatus(overview) === status),
+  }));
+}
+
+export function compareNames(first: ChildProfile, second: ChildProfile): number {
+  return first.name.localeCompare(second.name, 'he');
 }

@@ -12,13 +12,12 @@ export type Suggestion =
   | { kind: 'skill'; skill: SkillInsight; plan: PracticePlan }
   /** Every conclusive skill is strong. */
   | { kind: 'onTrack' }
-  /** No skill is conclusive yet. `roundCount` is that of the most played skill. */
-  | { kind: 'insufficient'; roundCount: number };
+  /** No skill is conclusive yet. */
+  | { kind: 'insufficient' };
 
 /** Returns what to practise next: a specific weak sound, or else the least accurate skill. */
 export function getSuggestion(summary: LearningSummary): Suggestion {
-  const skills = getSkillInsights(summary);
-  const [lowestSkill] = skills
+  const [lowestSkill] = getSkillInsights(summary)
     .filter((skill) => isConclusive(skill.recentScore))
     .sort((a, b) => getAccuracyPercent(a.recentScore) - getAccuracyPercent(b.recentScore));
   const weakSounds = getWeakSounds(summary);
@@ -34,9 +33,7 @@ export function getSuggestion(summary: LearningSummary): Suggestion {
     const plan = { exerciseType, consonant: null, isConsonantOnly: false };
     return { kind: 'skill', skill: skillToPractise, plan };
   }
-  if (lowestSkill) return { kind: 'onTrack' };
-  const roundCount = Math.max(...skills.map((skill) => skill.recentScore.roundCount));
-  return { kind: 'insufficient', roundCount };
+  return { kind: lowestSkill ? 'onTrack' : 'insufficient' };
 }
 
 export function createSoundPlan({ exerciseType, consonant }: SoundInsight): PracticePlan {

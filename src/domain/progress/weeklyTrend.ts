@@ -1,6 +1,6 @@
 import { subWeeks } from 'date-fns/subWeeks';
 
-import { getAccuracyPercent, isConclusive } from './accuracy';
+import { getAccuracyPercent, isConclusive, sumScores } from './accuracy';
 import { getWeekKey, WEEK_COUNT, type LearningSummary } from './learningSummary';
 import type { ExerciseType } from '../schemas/exercise';
 import type { Score } from '../schemas/stationProgress';
@@ -48,11 +48,4 @@ function getDirection(weeks: WeekScore[]): TrendDirection | null {
   const change = getAccuracyPercent(laterScore) - getAccuracyPercent(earlierScore);
   if (Math.abs(change) < MIN_CHANGE_PERCENT) return 'steady';
   return change > 0 ? 'rising' : 'falling';
-}
-
-function sumScores(scores: Score[]): Score {
-  return {
-    roundCount: scores.reduce((sum, score) => sum + score.roundCount, 0),
-    firstTryCount: scores.reduce((sum, score) => sum + score.firstTryCount, 0),
-  };
 }

@@ -2,7 +2,7 @@ import { subDays } from 'date-fns/subDays';
 
 import { createHits, createMisses, NOW, summarize } from './summaryBuilders';
 import type { Attempt } from '../../schemas/attempt';
-import { compareByAttention, getChildOverview, type ChildOverview } from '../childOverview';
+import { getChildOverview, groupByStatus, type ChildOverview } from '../childOverview';
 
 function createOverview(attempts: Attempt[], name = 'נועה'): ChildOverview {
   const profile = {
@@ -46,13 +46,15 @@ describe('getChildOverview', () => {
   });
 });
 
-test('compareByAttention orders by help, inactivity and name', () => {
+test('groupByStatus orders by help, inactivity and name', () => {
   const overviews = [
     createOverview(createHits(10), 'בר'),
     createOverview(createHits(10), 'אור'),
     createOverview([], 'שיר'),
     createOverview(createMisses(10), 'תמר'),
   ];
-  const names = overviews.sort(compareByAttention).map((overview) => overview.profile.name);
-  expect(names).toEqual(['תמר', 'שיר', 'אור', 'בר']);
+  const names = groupByStatus(overviews).map((section) =>
+    section.overviews.map((overview) => overview.profile.name),
+  );
+  expect(names).toEqual([['תמר'], ['שיר'], ['אור', 'בר']]);
 });
