@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { createElement } from 'react';
 
+import { App } from '@/App';
 import { createExpoAudioOutput } from '@/services/audio/expoAudioOutput';
 import { createExpoDocuments } from '@/services/documents/expoDocuments';
 import { createExpoMediaStore } from '@/services/media/expoMediaStore';
@@ -15,8 +16,6 @@ import { createExpoHaptics } from '@/services/system/expoHaptics';
 import { createExpoPermissions } from '@/services/system/expoPermissions';
 import { createAsyncStorageAdapter } from '@/storage/asyncStorageAdapter';
 import { createRepository } from '@/storage/createRepository';
-
-import { App } from '@/App';
 
 const logger = createConsoleLogger();
 

@@ -1,6 +1,9 @@
+const ASSET_TRANSFORM = { '\\.(m4a|webp)$': '<rootDir>/test/support/assetTransformer.js' };
+
 const SHARED_OPTIONS = {
   roots: ['src', 'test', 'scripts', 'plugins'].map((directory) => `<rootDir>/${directory}`),
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+  transform: ASSET_TRANSFORM,
 };
 
 const NATIVE_OPTIONS = {
@@ -21,10 +24,7 @@ module.exports = {
       ...SHARED_OPTIONS,
       displayName: 'node',
       testMatch: ['**/*.test.ts', '!**/*.adapter.test.ts'],
-      transform: {
-        '\\.[jt]sx?$': 'babel-jest',
-        '\\.(m4a|webp)$': 'jest-expo/src/preset/assetFileTransformer.js',
-      },
+      transform: { ...ASSET_TRANSFORM, '\\.[jt]sx?$': 'babel-jest' },
     },
     { ...NATIVE_OPTIONS, displayName: 'ios', preset: 'jest-expo/ios', testMatch: NATIVE_TESTS },
     {

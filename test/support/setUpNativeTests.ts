@@ -1,3 +1,8 @@
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);

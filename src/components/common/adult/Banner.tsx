@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { COLORS } from '@/theme/colors';
+import { RADIUS, SPACING } from '@/theme/metrics';
+
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+
+const KINDS = {
+  info: { icon: 'information-circle', color: COLORS.primary, fill: COLORS.primarySoft },
+  success: { icon: 'checkmark-circle', color: COLORS.success, fill: COLORS.successSoft },
+  warning: { icon: 'warning', color: COLORS.warning, fill: COLORS.warningSoft },
+  error: { icon: 'alert-circle', color: COLORS.danger, fill: COLORS.dangerSoft },
+} as const;
+
+interface Props {
+  kind: keyof typeof KINDS;
+  message: string;
+  /** An action below the message. */
+  children?: ReactNode;
+}
+
+export function Banner({ kind, message, children }: Props): ReactElement {
+  const { icon, color, fill } = KINDS[kind];
+  return (
+    <View style={[styles.banner, { backgroundColor: fill }]}>
+      <Icon name={icon} size={20} color={color} />
+      <View style={styles.content}>
+        <AppText
+          variant="caption"
+          color={COLORS.text}
+          role={kind === 'error' ? 'alert' : undefined}
+          aria-live="polite"
+        >
+          {message}
+        </AppText>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    borderRadius: RADIUS.control,
+  },
+  content: { flex: 1, gap: SPACING.sm },
+});

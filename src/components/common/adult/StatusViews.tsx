@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { COMMON_STRINGS } from '@/data/strings/commonStrings';
+import { COLORS } from '@/theme/colors';
+import { RADIUS, SPACING } from '@/theme/metrics';
+
+import { AppText } from '../AppText';
+import { Locomotive } from '../locomotive/Locomotive';
+
+interface Props {
+  title: string;
+  message: string;
+  /** The action that ends the state. */
+  children?: ReactNode;
+}
+
+/** An empty or error state that fills the screen. */
+export function EmptyState({ title, message, children }: Props): ReactElement {
+  return (
+    <View style={styles.container}>
+      <View style={styles.backdrop}>
+        <Locomotive width={132} />
+      </View>
+      <AppText variant="title" role="heading" isCentered>
+        {title}
+      </AppText>
+      <AppText color={COLORS.secondaryText} isCentered style={styles.message}>
+        {message}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+export function LoadingState(): ReactElement {
+  return (
+    <View style={styles.container}>
+      <ActivityIndicator size="large" color={COLORS.primary} aria-label={COMMON_STRINGS.loading} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    padding: SPACING.xl,
+  },
+  backdrop: {
+    width: 184,
+    height: 184,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    backgroundColor: COLORS.primarySoft,
+  },
+  message: { maxWidth: 340, marginBottom: SPACING.sm },
+});

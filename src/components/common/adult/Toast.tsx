@@ -1,0 +1,56 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useStoreValue } from '@/hooks/useStores';
+import { COLORS } from '@/theme/colors';
+import { RADIUS, SPACING } from '@/theme/metrics';
+
+import { AppText } from '../AppText';
+
+const MIN_DURATION_MS = 3000;
+const DURATION_PER_CHARACTER_MS = 70;
+/** Clears the footer of an adult screen. */
+const BOTTOM_OFFSET = 88;
+
+export function Toast(): ReactElement | null {
+  const message = useStoreValue('toast', (state) => state.message);
+  const hideToast = useStoreValue('toast', (state) => state.hideToast);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (message === null) return;
+    AccessibilityInfo.announceForAccessibility(message);
+    const timer = setTimeout(
+      hideToast,
+      MIN_DURATION_MS + message.length * DURATION_PER_CHARACTER_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [message, hideToast]);
+
+  if (message === null) return null;
+  return (
+    <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+      <View style={styles.toast}>
+        <AppText color={COLORS.white}>{message}</AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    width: '100%',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.lg,
+    pointerEvents: 'none',
+  },
+  toast: {
+    maxWidth: 520,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.adultCard,
+    backgroundColor: COLORS.text,
+  },
+});

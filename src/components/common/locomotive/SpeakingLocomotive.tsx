@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { useStoreValue } from '@/hooks/useStores';
+
+import { Locomotive, LOCOMOTIVE_ASPECT_RATIO, type LocomotiveProps } from './Locomotive';
+import type { Box } from '../placement';
+
+/** A locomotive whose mouth moves while the voice plays. */
+export function SpeakingLocomotive(props: Omit<LocomotiveProps, 'isSpeaking'>): ReactElement {
+  return (
+    <Locomotive {...props} isSpeaking={useStoreValue('speech', (state) => state.isSpeaking)} />
+  );
+}
+
+/** Returns the box of a locomotive of `width` that stands on rails whose top is at `railY`. */
+export function getLocomotiveBox(x: number, railY: number, width: number): Box {
+  const height = width / LOCOMOTIVE_ASPECT_RATIO;
+  return { x, y: railY - height / 2 + 1, width, height };
+}

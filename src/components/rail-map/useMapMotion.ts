@@ -1,0 +1,80 @@
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import {
+  cancelAnimation,
+  clamp,
+  Easing,
+  useSharedValue,
+  withDecay,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+const RIDE_TIMING = { duration: 1500, easing: Easing.inOut(Easing.quad) };
+const STEP_TIMING = { duration: 450 };
+const PAN_SLOP = 10;
+
+export interface MapMotion {
+  /** How far the map has moved to the right, in points. */
+  scroll: SharedValue<number>;
+  /** How far the locomotive is to the left of the first station, in points. */
+  distance: SharedValue<number>;
+  panGesture: PanGesture;
+  /** Whether the touch that just ended dragged the map, and so was no tap. */
+  wasPanned(): boolean;
+  scrollByStations(stationCount: number): void;
+  /** A later ride replaces this one, whose `onArrive` is then not called. */
+  rideTo(stationIndex: number, onArrive: () => void): void;
+}
+
+interface Options {
+  initialIndex: number;
+  /** The `scroll` at which the end of the line is in view. */
+  maxScroll: number;
+  /** The distance between two stations, in points. */
+  spacing: number;
+}
+
+/** Drives the map, its parallax and the ride from shared values, so none causes a React render. */
+export function useMapMotion({ initialIndex, maxScroll, spacing }: Options): MapMotion {
+  const scroll = useSharedValue(Math.min(initialIndex * spacing, maxScroll));
+  const distance = useSharedValue(initialIndex * spacing);
+  const hasPanned = useSharedValue(false);
+
+  // Later stations lie to the left, so a drag to the right moves towards them.
+  const panGesture = Gesture.Pan()
+    .withTestId('map-pan')
+    .activeOffsetX([-PAN_SLOP, PAN_SLOP])
+    .onBegin(() => hasPanned.set(false))
+    .onStart(() => {
+      hasPanned.set(true);
+      cancelAnimation(scroll);
+    })
+    .onChange(({ changeX }) => {
+      scroll.set(clamp(scroll.get() + changeX, 0, maxScroll));
+    })
+    .onEnd(({ velocityX }) => {
+      scroll.set(withDecay({ velocity: velocityX, clamp: [0, maxScroll] }));
+    });
+
+  return {
+    scroll,
+    distance,
+    panGesture,
+    wasPanned: () => hasPanned.get(),
+
+    scrollByStations(stationCount) {
+      const stationIndex = Math.round(scroll.get() / spacing) + stationCount;
+      scroll.set(withTiming(clamp(stationIndex * spacing, 0, maxScroll), STEP_TIMING));
+    },
+
+    rideTo(stationIndex, onArrive) {
+      scroll.set(withTiming(Math.min(stationIndex * spacing, maxScroll), RIDE_TIMING));
+      distance.set(
+        withTiming(stationIndex * spacing, RIDE_TIMING, (isFinished) => {
+          if (isFinished) scheduleOnRN(onArrive);
+        }),
+      );
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import { Stack } from './routes';
+
+export const adultScreens = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,27 @@
+import { PlayerScreen } from '@/components/player/PlayerScreen';
+import { ProfilePickerScreen } from '@/components/profile-picker/ProfilePickerScreen';
+import { RailMapScreen } from '@/components/rail-map/RailMapScreen';
+import { StationCompleteScreen } from '@/components/station-complete/StationCompleteScreen';
+import { StationIntroScreen } from '@/components/station-intro/StationIntroScreen';
+import type { RouteParams } from '@/hooks/useAppNavigation';
+
+import { Stack } from './routes';
+
+export const CHILD_ROUTE_NAMES: (keyof RouteParams)[] = [
+  'ProfilePicker',
+  'RailMap',
+  'StationIntro',
+  'Player',
+  'StationComplete',
+];
+
+// The swipe back is off, since it would compete with dragging the map and the cards.
+export const childScreens = (
+  <Stack.Group screenOptions={{ headerShown: false, animation: 'fade', gestureEnabled: false }}>
+    <Stack.Screen name="ProfilePicker" component={ProfilePickerScreen} />
+    <Stack.Screen name="RailMap" component={RailMapScreen} />
+    <Stack.Screen name="StationIntro" component={StationIntroScreen} />
+    <Stack.Screen name="Player" component={PlayerScreen} />
+    <Stack.Screen name="StationComplete" component={StationCompleteScreen} />
+  </Stack.Group>
+);

@@ -1,0 +1,3 @@
+import { Stack } from './routes';
+
+export const stationEditorScreens = <Stack.Group>{null}</Stack.Group>;

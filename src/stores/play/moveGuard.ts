@@ -1,0 +1,40 @@
+import type { Move } from '@/domain/rounds/round';
+
+/** A different move this soon after an accepted one comes from a second finger. */
+const SIMULTANEOUS_MOVE_MS = 300;
+/** The same move this soon after its last occurrence is a repeated tap. */
+const REPEATED_MOVE_MS = 800;
+
+export interface MoveGuard {
+  /** Returns whether `move` is a new decision rather than a repeated or simultaneous touch. */
+  acceptMove(move: Move): boolean;
+  reset(): void;
+}
+
+export function createMoveGuard(): MoveGuard {
+  const ANY_MOVE_KEY = 'any';
+  const timerByKey = new Map<string, ReturnType<typeof setTimeout>>();
+
+  function blockKey(key: string, durationMs: number): void {
+    clearTimeout(timerByKey.get(key));
+    timerByKey.set(
+      key,
+      setTimeout(() => timerByKey.delete(key), durationMs),
+    );
+  }
+
+  return {
+    acceptMove(move) {
+      const moveKey = JSON.stringify(move);
+      const isAccepted = !timerByKey.has(ANY_MOVE_KEY) && !timerByKey.has(moveKey);
+      blockKey(moveKey, REPEATED_MOVE_MS);
+      if (isAccepted) blockKey(ANY_MOVE_KEY, SIMULTANEOUS_MOVE_MS);
+      return isAccepted;
+    },
+
+    reset() {
+      timerByKey.forEach(clearTimeout);
+      timerByKey.clear();
+    },
+  };
+}

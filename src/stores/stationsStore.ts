@@ -1,0 +1,78 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { BUILT_IN_STATIONS, getBuiltInContent } from '@/data/builtInStations';
+import {
+  toStationContent,
+  type CustomStation,
+  type StationContent,
+} from '@/domain/schemas/station';
+import { upsertValue } from '@/domain/upsert';
+import { deleteOrphanedMedia } from '@/services/backup/orphanedMedia';
+import type { Services } from '@/services/services';
+
+import type { RecordsStore } from './recordsStore';
+
+export interface StationsState {
+  customStations: CustomStation[];
+  loadStations(): Promise<void>;
+  saveStation(customStation: CustomStation): Promise<void>;
+  /** Also deletes the station's files, drafts and progress. */
+  deleteStation(stationId: string): Promise<void>;
+  /** Deletes the files that nothing stored refers to. A failure is only logged. */
+  deleteUnusedMedia(): Promise<void>;
+}
+export type StationsStore = StoreApi<StationsState>;
+
+/** Returns the content of a built-in or custom station, or null when `stationId` is unknown. */
+export function findStationContent(
+  customStations: CustomStation[],
+  stationId: string,
+): StationContent | null {
+  const customStation = customStations.find(({ station }) => station.id === stationId);
+  return customStation ? toStationContent(customStation) : getBuiltInContent(stationId);
+}
+
+/** Returns the content of every station, built-in ones first. */
+export function getAllContents(customStations: CustomStation[]): StationContent[] {
+  const builtInContents = BUILT_IN_STATIONS.flatMap(({ id }) => getBuiltInContent(id) ?? []);
+  return [...builtInContents, ...customStations.map(toStationContent)];
+}
+
+export function createStationsStore(services: Services, records: RecordsStore): StationsStore {
+  const { repository, media, logger } = services;
+
+  return createStore<StationsState>((set, get) => ({
+    customStations: [],
+
+    async loadStations() {
+      set({ customStations: await repository.getCustomStations() });
+    },
+
+    async saveStation(customStation) {
+      await repository.saveCustomStation(customStation);
+      const { customStations } = get();
+      set({
+        customStations: upsertValue(customStations, customStation, ({ station }) => station.id),
+      });
+    },
+
+    async deleteStation(stationId) {
+      await records.getState().flushChanges();
+      await repository.deleteCustomStation(stationId);
+      set({
+        customStations: get().customStations.filter(({ station }) => station.id !== stationId),
+      });
+      records.getState().discardChanges(stationId);
+      await records.getState().reloadRecords();
+      await get().deleteUnusedMedia();
+    },
+
+    async deleteUnusedMedia() {
+      try {
+        await deleteOrphanedMedia(repository, media);
+      } catch (error) {
+        logger.logError('Could not delete orphaned media', error);
+      }
+    },
+  }));
+}
