@@ -24,7 +24,7 @@ const ZIP_SIGNATURES = [
 interface Mutation {
   offset: number;
   deletedLength: number;
-  insertedBytes: number[];
+  insertedBytes: readonly number[];
 }
 
 let source: Device;

@@ -5,7 +5,7 @@ export const BYTES_PER_GIGABYTE = 1000 * BYTES_PER_MEGABYTE;
 
 /** Applies to the file, and to the sum of its unpacked entries. */
 export const MAX_ARCHIVE_BYTES = 2 * BYTES_PER_GIGABYTE;
-/** One entry is in memory at a time. This holds about 90,000 attempts of one child. */
+/** One entry is in memory at a time. This holds about 80,000 attempts of one child. */
 export const MAX_ENTRY_BYTES = 32 * BYTES_PER_MEGABYTE;
 export const MAX_ENTRY_COUNT = 20_000;
 
