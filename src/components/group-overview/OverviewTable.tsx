@@ -125,7 +125,7 @@ function StatusHeading({ status }: { status: OverviewStatus }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 0 },
+  list: { gap: 0, paddingHorizontal: SPACING.sm },
   columnsBackdrop: { backgroundColor: COLORS.background },
   columns: {
     paddingTop: SPACING.sm,

@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
   },
   singleLine: { flexDirection: 'row' },
   group: { flexDirection: 'row', alignItems: 'center' },
-  name: { width: '32%' },
-  cells: { width: '68%' },
+  name: { width: '31%' },
+  cells: { width: '69%' },
   cell: { flex: 1, paddingHorizontal: 1 },
 });

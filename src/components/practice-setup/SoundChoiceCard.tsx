@@ -1,13 +1,21 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { formatSoundLabel, PRACTICE_STRINGS } from '@/data/strings/practiceStrings';
 import { formatSound } from '@/domain/phonology/letters';
 import { COLORS } from '@/theme/colors';
+import { RADIUS, SPACING, TOUCH_TARGET } from '@/theme/metrics';
+import { POINTED_LINE_HEIGHT_RATIO } from '@/theme/typography';
 
 import { Card } from '../common/adult/Card';
-import { Chip, ChipGroup } from '../common/adult/Chip';
+import { ChipGroup } from '../common/adult/Chip';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
+
+/** Large enough for a dagesh or a shin dot to be legible. */
+const LETTER_FONT_SIZE = 26;
+const OPTION_WIDTH = 47;
 
 interface Props {
   consonants: string[];
@@ -22,26 +30,15 @@ export function SoundChoiceCard(props: Props): ReactElement {
   return (
     <Card title={PRACTICE_STRINGS.sound}>
       <ChipGroup label={PRACTICE_STRINGS.sound}>
-        <Chip
-          label={PRACTICE_STRINGS.allSounds}
-          isSelected={selectedConsonant === null}
-          onPress={() => onSelect(null)}
-        />
-        {consonants.map((consonant) => {
-          const isWeak = weakConsonants.includes(consonant);
-          const isSelected = consonant === selectedConsonant;
-          const flagColor = isSelected ? COLORS.white : COLORS.danger;
-          return (
-            <Chip
-              key={consonant}
-              label={formatSound(consonant)}
-              accessibilityLabel={formatSoundLabel(consonant, isWeak)}
-              leading={isWeak && <Icon name="flag" size={14} color={flagColor} />}
-              isSelected={isSelected}
-              onPress={() => onSelect(consonant)}
-            />
-          );
-        })}
+        {[null, ...consonants].map((consonant) => (
+          <SoundOption
+            key={consonant ?? 'all'}
+            consonant={consonant}
+            isWeak={consonant !== null && weakConsonants.includes(consonant)}
+            isSelected={consonant === selectedConsonant}
+            onPress={() => onSelect(consonant)}
+          />
+        ))}
       </ChipGroup>
       {consonants.some((consonant) => weakConsonants.includes(consonant)) && (
         <AppText variant="caption">{PRACTICE_STRINGS.weakSoundNote}</AppText>
@@ -49,3 +46,63 @@ export function SoundChoiceCard(props: Props): ReactElement {
     </Card>
   );
 }
+
+interface SoundOptionProps {
+  consonant: string | null;
+  isWeak: boolean;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+function SoundOption({ consonant, isWeak, isSelected, onPress }: SoundOptionProps): ReactElement {
+  const color = isSelected ? COLORS.white : COLORS.text;
+  return (
+    <Touchable
+      role="radio"
+      accessibilityLabel={
+        consonant === null ? PRACTICE_STRINGS.allSounds : formatSoundLabel(consonant, isWeak)
+      }
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.option,
+        consonant === null && styles.wideOption,
+        isSelected && styles.selected,
+        pressed && styles.pressed,
+      ]}
+    >
+      {consonant === null ? (
+        <AppText variant="label" color={color}>
+          {PRACTICE_STRINGS.allSounds}
+        </AppText>
+      ) : (
+        <AppText variant="pointed" color={color} style={styles.letter}>
+          {formatSound(consonant)}
+        </AppText>
+      )}
+      {isWeak && (
+        <View style={styles.flag}>
+          <Icon name="flag" size={12} color={isSelected ? COLORS.white : COLORS.danger} />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    minWidth: OPTION_WIDTH,
+    minHeight: TOUCH_TARGET.adult,
+    paddingHorizontal: SPACING.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: COLORS.inactive,
+  },
+  wideOption: { minWidth: 2 * OPTION_WIDTH + SPACING.sm },
+  selected: { backgroundColor: COLORS.primary, borderColor: COLORS.primary },
+  pressed: { opacity: 0.65 },
+  letter: { fontSize: LETTER_FONT_SIZE, lineHeight: LETTER_FONT_SIZE * POINTED_LINE_HEIGHT_RATIO },
+  flag: { position: 'absolute', top: 3, end: 3 },
+});

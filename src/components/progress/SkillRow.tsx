@@ -24,10 +24,10 @@ import { Touchable } from '../common/Touchable';
 
 const SPARKLINE_HEIGHT = 36;
 const SPARKLINE_INSET = 5;
-const MIN_SPARKLINE_WIDTH = 56;
+const MIN_SPARKLINE_WIDTH = 64;
 const MAX_SPARKLINE_WIDTH = 280;
 /** The width that the margins, the icon, the name and the badge need beside the sparkline. */
-const RESERVED_WIDTH = 304;
+const RESERVED_WIDTH = 300;
 
 interface Props {
   skill: SkillReport;

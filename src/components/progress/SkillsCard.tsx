@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { INSIGHT_STRINGS } from '@/data/strings/insightStrings';
+import { PROGRESS_STRINGS } from '@/data/strings/progressStrings';
 import type { ChildReport } from '@/domain/reports/childReport';
 import type { ExerciseType } from '@/domain/schemas/exercise';
 import { SPACING } from '@/theme/metrics';
@@ -35,7 +36,7 @@ export function SkillsCard({ report }: { report: ChildReport }): ReactElement {
         })}
       </RowCard>
       <AppText variant="caption" style={styles.note}>
-        {INSIGHT_STRINGS.accuracyNote}
+        {`${PROGRESS_STRINGS.skillsHint} ${INSIGHT_STRINGS.accuracyNote}`}
       </AppText>
     </View>
   );

@@ -7,15 +7,16 @@ import {
   formatMisses,
   INSIGHT_STRINGS,
 } from '@/data/strings/insightStrings';
-import { formatPractiseSoundLabel } from '@/data/strings/progressStrings';
+import { formatPractiseSoundLabel, PROGRESS_STRINGS } from '@/data/strings/progressStrings';
 import type { SoundInsight } from '@/domain/progress/soundInsights';
 import { createSoundPlan } from '@/domain/progress/suggestion';
 import type { ChildReport } from '@/domain/reports/childReport';
 import type { PracticePlan } from '@/domain/schemas/practice';
+import { useLargeText } from '@/hooks/useLargeText';
 import { SPACING } from '@/theme/metrics';
 
 import { LetterTile } from './LetterTile';
-import { IconButton } from '../common/adult/Button';
+import { Button } from '../common/adult/Button';
 import { RowCard } from '../common/adult/Card';
 import { Row } from '../common/adult/Row';
 import { AppText } from '../common/AppText';
@@ -27,36 +28,16 @@ interface Props {
 
 export function SoundsCard({ report, onStart }: Props): ReactElement {
   const { weakSounds, inconclusiveSounds } = report;
-
-  function renderSound(sound: SoundInsight): ReactElement {
-    return (
-      <Row
-        key={sound.consonant}
-        title={formatMisses(sound)}
-        description={formatConfusions(sound) ?? undefined}
-        leading={<LetterTile consonant={sound.consonant} />}
-        trailing={
-          <View style={styles.action}>
-            <IconButton
-              icon="play-circle"
-              accessibilityLabel={formatPractiseSoundLabel(sound.consonant)}
-              onPress={() => onStart(createSoundPlan(sound))}
-            />
-          </View>
-        }
-      />
-    );
-  }
-
   return (
     <RowCard title={INSIGHT_STRINGS.sounds}>
-      {weakSounds.length > 0 ? (
-        weakSounds.map(renderSound)
-      ) : (
+      {weakSounds.map((sound) => (
+        <SoundRow key={sound.consonant} sound={sound} onStart={onStart} />
+      ))}
+      {weakSounds.length === 0 && (
         <Row title={INSIGHT_STRINGS.noWeakSounds} description={INSIGHT_STRINGS.soundRule} />
       )}
       {inconclusiveSounds.length > 0 && (
-        <AppText variant="caption" style={styles.note}>
+        <AppText variant="caption" style={styles.row}>
           {formatInconclusiveSounds(inconclusiveSounds)}
         </AppText>
       )}
@@ -64,7 +45,38 @@ export function SoundsCard({ report, onStart }: Props): ReactElement {
   );
 }
 
+interface SoundRowProps extends Pick<Props, 'onStart'> {
+  sound: SoundInsight;
+}
+
+function SoundRow({ sound, onStart }: SoundRowProps): ReactElement {
+  const isLargeText = useLargeText();
+  const confusions = formatConfusions(sound);
+  const button = (
+    <Button
+      variant="secondary"
+      label={PROGRESS_STRINGS.practiseSound}
+      accessibilityLabel={formatPractiseSoundLabel(sound.consonant)}
+      onPress={() => onStart(createSoundPlan(sound))}
+    />
+  );
+  return (
+    <View style={styles.row}>
+      <View style={styles.summary}>
+        <LetterTile consonant={sound.consonant} />
+        <AppText variant="label" style={styles.misses}>
+          {formatMisses(sound)}
+        </AppText>
+        {!isLargeText && button}
+      </View>
+      {confusions !== null && <AppText variant="caption">{confusions}</AppText>}
+      {isLargeText && button}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  action: { marginHorizontal: -SPACING.sm },
-  note: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  row: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  misses: { flex: 1 },
 });

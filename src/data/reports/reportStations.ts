@@ -15,8 +15,9 @@ const MAX_ROW_COUNT = 15;
 const COMPACT_COLUMN_COUNT = 3;
 
 function renderStars(starCount: number): Markup {
-  const stars = '★'.repeat(starCount) + '☆'.repeat(MAX_STAR_COUNT - starCount);
-  return markup`<td class="stars">${stars}</td>`;
+  const earnedStars = '★'.repeat(starCount);
+  const otherStars = '☆'.repeat(MAX_STAR_COUNT - starCount);
+  return markup`<td class="stars"><span class="earned">${earnedStars}</span>${otherStars}</td>`;
 }
 
 function renderDetailedRow(result: StationResult, now: Date): Markup {

@@ -2,8 +2,8 @@ import { markup } from '@/domain/reports/markup';
 import { COLORS, TONES } from '@/theme/colors';
 
 /**
- * Sizes are in millimetres and the content is at most 260 mm tall, which fits an A4 page. No cell
- * wraps, so the height does not depend on which Hebrew font the device has.
+ * The content is at most 250 mm tall, which leaves a reserve on A4 for the print scale of a web view.
+ * No cell wraps, so the height hardly depends on which Hebrew font the device has.
  */
 export const REPORT_STYLES = markup`
 @page { size: A4; margin: 12mm; }
@@ -26,18 +26,19 @@ table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 th { font-size: 2.6mm; font-weight: 400; }
 th, td { padding: 0 1mm; text-align: start; border-bottom: 0.2mm solid ${COLORS.divider}; }
 .center { text-align: center; }
-.skills td { height: 8.6mm; }
-.skills svg { display: block; width: 40mm; height: 8mm; }
+.skills td { height: 8.2mm; }
+.skills svg { display: block; width: 37mm; height: 7.4mm; }
 .sounds td { height: 6mm; }
 .letter { font-size: 4.2mm; font-weight: 700; }
-.stations td { height: 5.4mm; font-size: 2.9mm; }
+.stations td { height: 4.9mm; font-size: 2.9mm; }
 .columns { display: flex; gap: 5mm; align-items: flex-start; }
 .columns > table { flex: 1; }
-.columns td { height: 5mm; font-size: 2.7mm; }
+.columns td { height: 4.7mm; font-size: 2.7mm; }
 .pill { padding: 0.3mm 2mm; border-radius: 3mm; background: ${COLORS.background}; }
 .pill.strong { background: ${COLORS.successSoft}; color: ${COLORS.success}; }
 .pill.developing { background: ${COLORS.warningSoft}; color: ${COLORS.warning}; }
 .pill.weak { background: ${COLORS.dangerSoft}; color: ${COLORS.danger}; font-weight: 700; }
-.stars { color: ${TONES.gold.edge}; }
+.stars { color: ${COLORS.fieldBorder}; }
+.earned { color: ${TONES.orange.fill}; }
 footer { margin-top: 4mm; }
 `;

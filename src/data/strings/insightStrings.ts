@@ -26,7 +26,7 @@ export const INSIGHT_STRINGS = {
   sounds: 'צלילים לחיזוק',
   stations: 'תחנות',
   noPractice: 'עוד אין תרגול',
-  accuracyNote: `הדיוק הוא שיעור התשובות הנכונות בניסיון הראשון, ב־${RECENT_ROUND_COUNT} הסבבים האחרונים. איננו מסיקים מסקנות מפחות מ־${MIN_CONCLUSION_ROUND_COUNT} סבבים.`,
+  accuracyNote: `דיוק: תשובות נכונות בניסיון הראשון, ב־${RECENT_ROUND_COUNT} הסבבים האחרונים. איננו מסיקים מסקנות מפחות מ־${MIN_CONCLUSION_ROUND_COUNT} סבבים.`,
   hollowPointNote: `עיגול חלול מסמן שבוע עם פחות מ־${MIN_CONCLUSION_ROUND_COUNT} סבבים.`,
   noWeakSounds: 'לא נמצא צליל שהטעויות בו חוזרות',
   soundRule: `צליל מופיע כאן אחרי ${MIN_CONCLUSION_ROUND_COUNT} סבבים לפחות שעסקו בו, בצליל פותח או סוגר.`,

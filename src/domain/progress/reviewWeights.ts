@@ -1,5 +1,5 @@
 import type { LearningSummary } from './learningSummary';
-import { getMissRate, getSoundInsights } from './soundInsights';
+import { getMissRate, getSoundInsights, isSoundExercise } from './soundInsights';
 import type { ReviewWeights } from '../rounds/round';
 import type { ExerciseType } from '../schemas/exercise';
 
@@ -15,8 +15,7 @@ export function getReviewWeights(
   exerciseType: ExerciseType,
 ): ReviewWeights {
   const missedTargetIds = summary.skills[exerciseType]?.missedTargetIds ?? [];
-  const hasSounds = exerciseType === 'opening' || exerciseType === 'closing';
-  const sounds = hasSounds ? getSoundInsights(summary) : [];
+  const sounds = isSoundExercise(exerciseType) ? getSoundInsights(summary) : [];
   return {
     byTargetId: Object.fromEntries(missedTargetIds.map((id) => [id, 1])),
     byConsonant: Object.fromEntries(

@@ -1,6 +1,7 @@
 import { isConclusive } from './accuracy';
 import type { LearningSummary, SoundOutcome } from './learningSummary';
 import type { SoundExerciseType } from '../rounds/round';
+import type { ExerciseType } from '../schemas/exercise';
 
 const MIN_NOTABLE_MISS_COUNT = 3;
 const MIN_WEAK_MISS_COUNT = 6;
@@ -20,6 +21,10 @@ export interface SoundInsight {
   exerciseType: SoundExerciseType;
   /** What was chosen instead on the first try, most frequent first. */
   confusions: Confusion[];
+}
+
+export function isSoundExercise(exerciseType: ExerciseType): boolean {
+  return exerciseType === 'opening' || exerciseType === 'closing';
 }
 
 /** Returns one insight per consonant that a round has targeted. */

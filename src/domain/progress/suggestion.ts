@@ -1,7 +1,7 @@
 import { getAccuracyPercent, isConclusive } from './accuracy';
 import type { LearningSummary } from './learningSummary';
 import { getSkillInsights, type SkillInsight } from './skillInsights';
-import { getWeakSounds, type SoundInsight } from './soundInsights';
+import { getWeakSounds, isSoundExercise, type SoundInsight } from './soundInsights';
 import type { PracticePlan } from '../schemas/practice';
 
 /** More weak sounds than this indicate a difficulty with the exercise, not with one sound. */
@@ -17,13 +17,16 @@ export type Suggestion =
 
 /** Returns what to practise next: a specific weak sound, or else the least accurate skill. */
 export function getSuggestion(summary: LearningSummary): Suggestion {
-  const [lowestSkill] = getSkillInsights(summary)
+  const skills = getSkillInsights(summary);
+  const [lowestSkill] = skills
     .filter((skill) => isConclusive(skill.recentScore))
     .sort((a, b) => getAccuracyPercent(a.recentScore) - getAccuracyPercent(b.recentScore));
   const weakSounds = getWeakSounds(summary);
   const [weakestSound] = weakSounds;
   const skillToPractise = lowestSkill?.rating === 'strong' ? undefined : lowestSkill;
-  const isDifficultyGeneral = skillToPractise && weakSounds.length > MAX_SPECIFIC_SOUND_COUNT;
+  const isDifficultyGeneral =
+    skillToPractise &&
+    (weakSounds.length > MAX_SPECIFIC_SOUND_COUNT || skills.some(isWeakWithoutSounds));
 
   if (weakestSound && !isDifficultyGeneral) {
     return { kind: 'sound', sound: weakestSound, plan: createSoundPlan(weakestSound) };
@@ -34,6 +37,11 @@ export function getSuggestion(summary: LearningSummary): Suggestion {
     return { kind: 'skill', skill: skillToPractise, plan };
   }
   return { kind: lowestSkill ? 'onTrack' : 'insufficient' };
+}
+
+/** A weak sound cannot explain a weak skill whose rounds target no sound. */
+function isWeakWithoutSounds({ exerciseType, rating }: SkillInsight): boolean {
+  return rating === 'weak' && !isSoundExercise(exerciseType);
 }
 
 export function createSoundPlan({ exerciseType, consonant }: SoundInsight): PracticePlan {

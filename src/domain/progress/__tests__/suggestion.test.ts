@@ -33,6 +33,15 @@ describe('getSuggestion', () => {
     });
   });
 
+  test('suggests a weak skill that a weak sound cannot explain', () => {
+    const summary = summarize(
+      createHits(10),
+      createMisses(10, { targetSound: 'sa' }),
+      createMisses(10, { exerciseType: 'rhyme' }),
+    );
+    expect(getSuggestion(summary)).toMatchObject({ plan: { exerciseType: 'rhyme' } });
+  });
+
   test('suggests the whole exercise when many of its sounds are weak', () => {
     const misses = ['ba', 'ma', 'sa', 'ka'].map((targetSound) => createMisses(10, { targetSound }));
     expect(getSuggestion(summarize(...misses))).toMatchObject({
