@@ -11,6 +11,7 @@ import { Touchable } from '../Touchable';
 const VARIANTS = {
   primary: { backgroundColor: COLORS.primary, color: COLORS.white },
   secondary: { backgroundColor: COLORS.primarySoft, color: COLORS.primary },
+  onTint: { backgroundColor: COLORS.white, color: COLORS.primary },
   plain: { backgroundColor: 'transparent', color: COLORS.primary },
   danger: { backgroundColor: COLORS.danger, color: COLORS.white },
   plainDanger: { backgroundColor: 'transparent', color: COLORS.danger },

@@ -58,7 +58,7 @@ export function ChipGroup({
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  group: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   chip: {
     minHeight: 44,
     minWidth: 44,

@@ -14,11 +14,19 @@ interface Props {
   leading?: ReactNode;
   /** Defaults to a chevron in a row that can be pressed. */
   trailing?: ReactNode;
+  /** Set it when `onPress` shows or hides content below the row. */
+  isExpanded?: boolean;
   onPress?(): void;
 }
 
-export function Row({ title, description, leading, trailing, onPress }: Props): ReactElement {
-  const chevron = <Icon name="chevron-back" size={20} color={COLORS.fieldBorder} />;
+function getChevronName(isExpanded: boolean | undefined): IconName {
+  if (isExpanded === undefined) return 'chevron-back';
+  return isExpanded ? 'chevron-up' : 'chevron-down';
+}
+
+export function Row(props: Props): ReactElement {
+  const { title, description, leading, trailing, isExpanded, onPress } = props;
+  const chevron = <Icon name={getChevronName(isExpanded)} size={20} color={COLORS.fieldBorder} />;
   const content = (
     <>
       {leading}
@@ -33,6 +41,7 @@ export function Row({ title, description, leading, trailing, onPress }: Props): 
   return (
     <Touchable
       accessibilityLabel={description ? `${title}, ${description}` : title}
+      aria-expanded={isExpanded}
       onPress={onPress}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
