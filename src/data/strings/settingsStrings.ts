@@ -1,0 +1,20 @@
+export const SETTINGS_STRINGS = {
+  title: 'הגדרות',
+  soundSection: 'שמע',
+  gameSection: 'משחק ותצוגה',
+  volume: 'עוצמת הקול',
+  volumeDescription: 'המילים, ההוראות והאפקטים',
+  playSample: 'השמעת דוגמה',
+  muted: 'הקול מושתק, ולכן הילדים לא ישמעו את המילים ואת ההוראות.',
+  music: 'מוזיקת רקע',
+  musicDescription: 'מתנגנת במסכי הילדים, ונחלשת בזמן דיבור',
+  hint: 'רמז',
+  hintDescription: 'אחרי שתי טעויות, התשובה הנכונה זוהרת',
+  rightToLeft: 'תצוגה מימין לשמאל',
+  rightToLeftDescription: 'פועלת תמיד, בכיוון הקריאה בעברית',
+  footnote: 'ההגדרות נשמרות מיד וחלות על כל הילדים במכשיר.',
+} as const;
+
+export function formatVolume(volume: number): string {
+  return `${Math.round(volume * 100)}%`;
+}
