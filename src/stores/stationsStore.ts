@@ -4,11 +4,13 @@ import { BUILT_IN_STATIONS, getBuiltInContent } from '@/data/builtInStations';
 import {
   toStationContent,
   type CustomStation,
+  type Item,
   type StationContent,
 } from '@/domain/schemas/station';
 import { upsertValue } from '@/domain/upsert';
 import { deleteOrphanedMedia } from '@/services/backup/orphanedMedia';
 import type { Services } from '@/services/services';
+import { createSerialQueue } from '@/storage/serialQueue';
 
 import type { RecordsStore } from './recordsStore';
 
@@ -16,6 +18,8 @@ export interface StationsState {
   customStations: CustomStation[];
   loadStations(): Promise<void>;
   saveStation(customStation: CustomStation): Promise<void>;
+  /** Saves the result of `update`. Calls run one at a time, so none overwrites another. */
+  updateItems(stationId: string, update: (items: Item[]) => Item[]): Promise<void>;
   /** Also deletes the station's files, drafts and progress. */
   deleteStation(stationId: string): Promise<void>;
   /** Deletes the files that nothing stored refers to. A failure is only logged. */
@@ -23,12 +27,19 @@ export interface StationsState {
 }
 export type StationsStore = StoreApi<StationsState>;
 
+export function findCustomStation(
+  customStations: CustomStation[],
+  stationId: string,
+): CustomStation | undefined {
+  return customStations.find(({ station }) => station.id === stationId);
+}
+
 /** Returns the content of a built-in or custom station, or null when `stationId` is unknown. */
 export function findStationContent(
   customStations: CustomStation[],
   stationId: string,
 ): StationContent | null {
-  const customStation = customStations.find(({ station }) => station.id === stationId);
+  const customStation = findCustomStation(customStations, stationId);
   return customStation ? toStationContent(customStation) : getBuiltInContent(stationId);
 }
 
@@ -40,6 +51,7 @@ export function getAllContents(customStations: CustomStation[]): StationContent[
 
 export function createStationsStore(services: Services, records: RecordsStore): StationsStore {
   const { repository, media, logger } = services;
+  const enqueue = createSerialQueue();
 
   return createStore<StationsState>((set, get) => ({
     customStations: [],
@@ -55,6 +67,13 @@ export function createStationsStore(services: Services, records: RecordsStore): 
         customStations: upsertValue(customStations, customStation, ({ station }) => station.id),
       });
     },
+
+    updateItems: (stationId, update) =>
+      enqueue(async () => {
+        const stored = findCustomStation(get().customStations, stationId);
+        if (!stored) throw new Error(`No custom station has stationId="${stationId}"`);
+        await get().saveStation({ ...stored, items: update(stored.items) });
+      }),
 
     async deleteStation(stationId) {
       await records.getState().flushChanges();

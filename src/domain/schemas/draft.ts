@@ -25,6 +25,8 @@ const itemDraftSchema = z.object({
   openingUnit: z.string().nullable(),
   closingUnit: z.string().nullable(),
   rhymeGroup: z.string().nullable(),
+  /** True while the photo picker is open, during which Android may terminate the app. */
+  isAwaitingPhoto: z.boolean().optional(),
 });
 export type ItemDraft = z.infer<typeof itemDraftSchema>;
 
