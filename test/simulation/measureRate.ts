@@ -2,7 +2,7 @@
 const FIRST_TEST_SEED = 100_000;
 
 /** Multiplies every seed count. When it is set, the measured rates are printed. */
-const { SIMULATION_SCALE } = process.env;
+const SIMULATION_SCALE = process.env.SIMULATION_SCALE;
 
 /** Returns the fraction of `seedCount` consecutive seeds for which `isMet` returns true. */
 export function measureRate(seedCount: number, isMet: (seed: number) => boolean): number {
