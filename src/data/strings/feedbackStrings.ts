@@ -11,13 +11,12 @@ import { APP_VERSION } from '../appVersion';
 
 export const FEEDBACK_STRINGS = {
   title: 'שליחת משוב',
-  introduction: 'צלילי עדיין בגרסת בטא, וכל הערה עוזרת לשפר אותה.',
   text: 'המשוב שלכם',
   placeholder: 'מה עבד טוב, מה הפריע ומה חסר?',
   rating: 'דירוג (לא חובה)',
   clearRating: 'בלי דירוג',
   submit: 'שמירה ושיתוף',
-  submitHint: 'המשוב נשמר במכשיר, ואז בוחרים איך לשתף אותו ועם מי. לא מצורפים נתונים של ילדים.',
+  note: 'זו גרסת בטא, וכל הערה עוזרת. המשוב נשמר במכשיר, ואז בוחרים איך לשתף אותו ועם מי. לא מצורפים אליו נתונים של ילדים.',
   history: 'משובים קודמים',
   historyFailed: 'לא הצלחנו לטעון את המשובים הקודמים.',
   notShared: 'נשמר, עוד לא שותף',
@@ -36,7 +35,7 @@ export function formatFeedbackError(text: string): string | null {
   const issue = feedbackSchema.shape.text.safeParse(text).error?.issues[0];
   if (!issue) return null;
   return issue.code === 'too_big'
-    ? `המשוב ארוך מדי. אפשר עד ${MAX_FEEDBACK_LENGTH} תווים.`
+    ? `המשוב ארוך מדי: ${formatCharacterCount([...text].length)}.`
     : `כתבו לפחות ${MIN_FEEDBACK_LENGTH} תווים.`;
 }
 
