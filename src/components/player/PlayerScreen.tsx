@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useLayoutEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useChildLayout, type ChildLayout } from '@/hooks/useChildLayout';
@@ -8,16 +7,13 @@ import { useStores, useStoreValue } from '@/hooks/useStores';
 import { SPACING } from '@/theme/metrics';
 
 import { Board } from './boards/Board';
+import { Celebration } from './Celebration';
 import { LeaveDialog } from './LeaveDialog';
 import { PlayerTopBar } from './PlayerTopBar';
 import { Stage } from './Stage';
-import { POP_IN } from '../common/animations';
-import { Confetti } from '../common/child/Confetti';
-import { ExerciseStrip } from '../common/child/ExerciseStrip';
 import { Scene } from '../common/child/Scene';
 import { RAILS_HEIGHT } from '../common/child/TiledLayer';
-import { Motion } from '../common/Motion';
-import { getBoxStyle, type Box } from '../common/placement';
+import type { Box } from '../common/placement';
 
 function getRailY({ height, scale, topBarBottom }: ChildLayout): number {
   return Math.round(Math.max(height * 0.36, topBarBottom + 160 * scale));
@@ -63,23 +59,10 @@ export function PlayerScreen({ route: { params } }: ScreenProps<'Player'>): Reac
       <Stage phase={phase} railY={railY} />
       <PlayerTopBar turn={phase.name === 'turn' ? phase.turn : null} />
       {phase.name === 'turn' && <Board turn={phase.turn} area={area} />}
-      {phase.name === 'celebration' && (
-        <>
-          <View testID="celebration" style={[getBoxStyle(area), styles.celebration]}>
-            <Motion animation={POP_IN}>
-              <ExerciseStrip plan={phase.plan} completedTypes={phase.completedTypes} />
-            </Motion>
-          </View>
-          <Confetti />
-        </>
-      )}
+      {phase.name === 'celebration' && <Celebration {...phase} area={area} />}
       {leaveGuard.isAsking && (
         <LeaveDialog onLeave={leaveGuard.confirmLeave} onStay={leaveGuard.cancelLeave} />
       )}
     </Scene>
   );
 }
-
-const styles = StyleSheet.create({
-  celebration: { alignItems: 'center', justifyContent: 'center' },
-});

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { COLORS, TONES } from '@/theme/colors';
 import { RADIUS } from '@/theme/metrics';
@@ -7,23 +7,21 @@ import { RADIUS } from '@/theme/metrics';
 import { FLICKER } from '../animations';
 import { Motion } from '../Motion';
 
-const GLOW_WIDTH = 7;
+const GLOW_WIDTH = 8;
 
 /** A gold halo around its parent. Render it before the parent's other children. */
 export function Glow({ radius = RADIUS.childCard }: { radius?: number }): ReactElement {
+  const shape = [styles.shape, { borderRadius: radius + GLOW_WIDTH }];
   return (
-    <Motion animation={FLICKER} style={[styles.glow, { borderRadius: radius + GLOW_WIDTH }]} />
+    <>
+      <Motion animation={FLICKER} style={[shape, styles.halo]} />
+      <View style={[shape, styles.ring]} />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  glow: {
-    position: 'absolute',
-    inset: -GLOW_WIDTH,
-    borderWidth: 2,
-    borderColor: TONES.gold.edge,
-    backgroundColor: TONES.gold.fill,
-    boxShadow: `0 0 22px 8px ${COLORS.glow}`,
-    pointerEvents: 'none',
-  },
+  shape: { position: 'absolute', inset: -GLOW_WIDTH, pointerEvents: 'none' },
+  halo: { boxShadow: `0 0 24px 14px ${COLORS.glow}` },
+  ring: { borderWidth: 2.5, borderColor: COLORS.white, backgroundColor: TONES.gold.fill },
 });

@@ -41,7 +41,7 @@ export function BasketView({
   onPress,
 }: Props): ReactElement {
   const pictureSize = box.width * 0.42;
-  const labelSize = box.width * 0.48;
+  const labelSize = box.width * 0.52;
   const radius = labelSize * 0.26;
   const labelStyle = {
     borderRadius: radius,
@@ -57,6 +57,7 @@ export function BasketView({
       onPress={onPress}
       style={({ pressed }) => getBoxStyle({ ...box, y: box.y + (pressed ? 4 : 0) })}
     >
+      {isGlowing && <Glow />}
       <Picture uri={toAssetUri('interface/basket_back')} style={StyleSheet.absoluteFill} />
       {sortedItems.map((item, itemIndex) => {
         const x = ((sortedItems.length - 1) / 2 - itemIndex) * pictureSize * 0.6;
@@ -81,7 +82,6 @@ export function BasketView({
       <View
         style={getBoxStyle({ x: 0, y: box.height * 0.62, width: labelSize, height: labelSize })}
       >
-        {isGlowing && <Glow radius={radius} />}
         <SpokenHighlight id={getBasketId(basket.sound)} radius={radius} />
         <View style={[styles.label, labelStyle]}>
           <ChildText

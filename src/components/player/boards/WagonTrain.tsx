@@ -9,6 +9,7 @@ import { COLORS, TONES } from '@/theme/colors';
 import { RADIUS } from '@/theme/metrics';
 
 import { POP_IN } from '../../common/animations';
+import { TiledLayer } from '../../common/child/TiledLayer';
 import { Icon } from '../../common/Icon';
 import { Motion } from '../../common/Motion';
 import { Picture } from '../../common/Picture';
@@ -98,30 +99,24 @@ export function WagonTrain({ round, box, isAnswerShown }: Props): ReactElement {
   const badgeSize = box.height * 0.56;
 
   return (
-    <View aria-hidden style={[styles.siding, getBoxStyle(box)]}>
-      {poses.length > 0 && <View style={[styles.rail, { maxWidth: box.height * 9 }]} />}
-      {poses.map((pose, index) => (
-        <Wagon key={index} pose={pose} width={wagonWidth} />
-      ))}
-      {round.exerciseType === 'deletion' && !hasMoved && (
-        <View style={[styles.scissors, { width: badgeSize, height: badgeSize }]}>
-          <Icon name="cut" size={badgeSize * 0.66} color={COLORS.white} />
-        </View>
-      )}
-    </View>
+    <>
+      <TiledLayer name="rails" top={box.y + box.height / 2 - 1} height={box.height * 0.22} />
+      <View aria-hidden style={[styles.siding, getBoxStyle(box)]}>
+        {poses.map((pose, index) => (
+          <Wagon key={index} pose={pose} width={wagonWidth} />
+        ))}
+        {round.exerciseType === 'deletion' && !hasMoved && (
+          <View style={[styles.scissors, { width: badgeSize, height: badgeSize }]}>
+            <Icon name="cut" size={badgeSize * 0.66} color={COLORS.white} />
+          </View>
+        )}
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   siding: { alignItems: 'center', pointerEvents: 'none' },
-  rail: {
-    position: 'absolute',
-    bottom: -4,
-    width: '100%',
-    height: 5,
-    borderRadius: RADIUS.pill,
-    backgroundColor: COLORS.shadow,
-  },
   wagon: { position: 'absolute', bottom: 0 },
   scissors: {
     alignItems: 'center',

@@ -9,7 +9,7 @@ export const BASKET_ASPECT_RATIO = 200 / 170;
 
 /** Sizes on a typical phone, in points. */
 const GAP = 16;
-const WAGON_ROW_HEIGHT = 78;
+const WAGON_ROW_HEIGHT = 88;
 const MAX_NUMBER_SIZE = 112;
 const MAX_CARD_SIZE = 160;
 const MAX_BASKET_WIDTH = 180;
@@ -106,7 +106,11 @@ export function getBoardLayout(round: Round, area: Box, scale: number): BoardLay
 
   const areaTop = area.y - area.height / 2;
   const optionsTop = Math.min(...Object.values(boxById).map((box) => box.y - box.height / 2));
-  const wagonRow = { ...area, y: (areaTop + optionsTop - gap / 2) / 2, height: rowHeight - gap };
+  const wagonRow = {
+    ...area,
+    y: (areaTop + optionsTop - gap * 1.75) / 2,
+    height: rowHeight - gap * 2,
+  };
   return { area, boxById, wagonRow };
 }
 

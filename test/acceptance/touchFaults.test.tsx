@@ -1,0 +1,79 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { getPlayedClips } from '../support/playedClips';
+import {
+  forgetClips,
+  getCardGesture,
+  getOption,
+  getPosition,
+  giveAnswer,
+  requireRound,
+  startExercise,
+} from '../support/playRounds';
+import { advanceTime } from '../support/renderApp';
+
+async function tapRepeatedly(label: string, tapCount: number) {
+  for (let index = 0; index < tapCount; index += 1) {
+    fireEvent.press(getOption(label));
+    await advanceTime(200);
+  }
+}
+
+test('repeated taps on the right answer score once, even across the change of round', async () => {
+  const { services, round } = await startExercise('wordCount');
+
+  await tapRepeatedly(round.correct[0], 15);
+
+  expect(screen.getByLabelText(/סבב 2 מתוך 5/)).toBeOnTheScreen();
+  expect(await services.repository.getAttempts('child-1')).toHaveLength(1);
+  expect(getPlayedClips(services.audio.effects)).not.toContain('effects/buzz');
+});
+
+test('repeated taps on a wrong answer cost one try', async () => {
+  const { services, round } = await startExercise('wordCount');
+
+  await tapRepeatedly(round.wrong[0], 10);
+  await giveAnswer(services, round.correct);
+
+  expect(await services.repository.getAttempts('child-1')).toMatchObject([{ tries: 2 }]);
+});
+
+test('two fingers on two wrong answers cost one try', async () => {
+  const { services, round } = await startExercise('wordCount');
+
+  fireEvent.press(getOption('1'));
+  fireEvent.press(getOption('6'));
+  await advanceTime(1000);
+  await giveAnswer(services, round.correct);
+
+  expect(await services.repository.getAttempts('child-1')).toMatchObject([{ tries: 2 }]);
+});
+
+test('a card held across a round change does not score in the next round', async () => {
+  const { services, round } = await startExercise('opening');
+  const [word, basketLabel] = round.correct;
+  const { handlers } = getCardGesture(word);
+  const [from, to] = [getPosition(word), getPosition(basketLabel!)];
+  await giveAnswer(services, round.correct);
+  await requireRound(services);
+  forgetClips(services);
+
+  await act(async () =>
+    handlers.onFinalize({ translationX: to.x - from.x, translationY: to.y - from.y }, true),
+  );
+  await advanceTime(20);
+
+  expect(getPlayedClips(services.audio.effects)).toEqual([]);
+  expect(await services.repository.getAttempts('child-1')).toHaveLength(1);
+});
+
+test('a second tap on the home button does not leave without an answer to the dialog', async () => {
+  await startExercise('wordCount');
+  const homeButton = screen.getByLabelText('חזרה למפה');
+
+  fireEvent.press(homeButton);
+  fireEvent.press(homeButton);
+  await advanceTime(20);
+
+  expect(screen.getByLabelText('ממשיכים')).toBeOnTheScreen();
+});
