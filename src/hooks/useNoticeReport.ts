@@ -25,14 +25,17 @@ export function useNoticeReport(): NoticeReport {
   const isFocused = useIsFocused();
   const [writeFailure, setWriteFailure] = useState<WriteFailure | null>(null);
 
-  async function retryWrite(): Promise<boolean> {
-    const isResolved = await records.getState().flushChanges();
+  function showWriteOutcome(isResolved: boolean): boolean {
     const isStorageFull = notices
       .getState()
       .notices.some((notice) => notice.kind === 'writeFailed' && notice.isStorageFull);
     setWriteFailure({ isStorageFull, isResolved });
     if (isResolved) notices.getState().clearNotices();
     return isResolved;
+  }
+
+  function retryWrite(): Promise<boolean> {
+    return records.getState().flushChanges().then(showWriteOutcome);
   }
 
   const reportNotices = useEffectEvent(() => {

@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
   backdrop: {
     alignSelf: 'stretch',
     alignItems: 'center',
-    paddingTop: SPACING.xl,
+    paddingTop: SPACING.xxl + SPACING.sm,
     paddingBottom: SPACING.md,
     borderRadius: RADIUS.control,
     backgroundColor: COLORS.skyTop,

@@ -75,7 +75,6 @@ export function ProfileEditorScreen({ route }: ScreenProps<'ProfileEditor'>): Re
         contentContainerStyle={contentStyle}
         keyboardShouldPersistTaps="handled"
       >
-        <DetailsCard form={form} wasSubmitted={wasSubmitted} />
         {storedProfiles.length === 0 && (
           <Button
             variant="plain"
@@ -83,6 +82,7 @@ export function ProfileEditorScreen({ route }: ScreenProps<'ProfileEditor'>): Re
             onPress={() => navigation.replace('Restore')}
           />
         )}
+        <DetailsCard form={form} wasSubmitted={wasSubmitted} />
         <TileCard form={form} />
         <LevelsCard form={form} storedProfile={storedProfile} />
         {storedProfile && <DeleteProfileButton profile={storedProfile} onDeleted={closeEditor} />}

@@ -50,7 +50,7 @@ export function ProfilesScreen(): ReactElement {
       }
     >
       {sections.map(({ group, members }) => (
-        <RowCard key={group} title={`${GROUP_NAMES[group]} · ${members.length}`}>
+        <RowCard key={group} title={`${GROUP_NAMES[group]} (${members.length})`}>
           {members.map((profile) => (
             <ProfileRow
               key={profile.id}

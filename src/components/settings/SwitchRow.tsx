@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
-import { COLORS } from '@/theme/colors';
+import { COLORS, TONES } from '@/theme/colors';
 
 import { Row } from '../common/adult/Row';
 import { Touchable } from '../common/Touchable';
 
-const TRACK_COLORS = { false: COLORS.fieldBorder, true: COLORS.primary };
+const TRACK_COLORS = { false: COLORS.fieldBorder, true: TONES.teal.fill };
 
 interface Props {
   title: string;

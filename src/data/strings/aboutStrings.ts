@@ -64,12 +64,12 @@ export const LIMIT_TOPICS = {
 } as const;
 
 export const CONTENT_CREDITS = {
-  notoEmoji: 'הציורים של המילים והדמויות, מאת Google',
+  notoEmoji: 'הדמויות וחלק מהציורים, מאת Google',
   fredoka: 'הגופן של מסכי הילדים',
   rubik: 'הגופן של מסכי המבוגרים',
   notoSansHebrew: 'הגופן של המילים המנוקדות',
   ionicons: 'הסמלים, מאת Ionic',
-  mbrola: 'הקול העברי, מאת אסתר רייזן (Esther Raizen)',
+  mbrola: 'הקול העברי, מאת Esther Raizen',
   museScore: 'כלי הנגינה של המוזיקה והאפקטים',
 } as const;
 

@@ -9,7 +9,7 @@ export const ADULT_HOME_STRINGS = {
   learningSection: 'מעקב ותרגול',
   contentSection: 'ניהול',
   appSection: 'האפליקציה',
-  practiceDescription: 'בוחרים תרגיל וצליל, ומוסרים את המכשיר',
+  practiceDescription: 'חיזוק של תרגיל או צליל אחד',
   backupDescription: 'שמירת כל הנתונים בקובץ אחד',
   feedbackDescription: 'הערות, תקלות ורעיונות',
   aboutDescription: 'הדרכה ופרטיות',

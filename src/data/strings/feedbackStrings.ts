@@ -6,7 +6,7 @@ import {
   type Feedback,
 } from '@/domain/schemas/feedback';
 
-import { formatFullDate } from './dateStrings';
+import { formatDayAndMonth, formatFullDate } from './dateStrings';
 import { APP_VERSION } from '../appVersion';
 
 export const FEEDBACK_STRINGS = {
@@ -56,7 +56,7 @@ export function formatFeedbackHeading({ createdAt, rating }: Feedback): string {
 export function formatShareStatus({ sharedAt }: Feedback): string {
   return sharedAt === null
     ? FEEDBACK_STRINGS.notShared
-    : `נפתח לשיתוף ב־${formatFullDate(Date.parse(sharedAt))}`;
+    : `נפתח לשיתוף ב־${formatDayAndMonth(Date.parse(sharedAt))}`;
 }
 
 export function formatShareLabel(feedback: Feedback): string {

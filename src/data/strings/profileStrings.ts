@@ -17,7 +17,7 @@ export const PROFILE_STRINGS = {
   group: 'קבוצה',
   groupHint: 'הקבוצה קובעת באיזו רמה מתחילים.',
   tile: 'דמות וצבע',
-  tileHint: 'כך ילדים שעוד לא קוראים מוצאים את עצמם במסך הפתיחה.',
+  tileHint: 'כך הילדים מזהים את עצמם בלי לקרוא.',
   avatar: 'דמות',
   color: 'צבע',
   chooseUnusedTile: 'בחירת צירוף פנוי',
@@ -43,7 +43,7 @@ function formatTile({ avatarId, colorId }: ProfileTile): string {
 }
 
 export function formatTileConflict(owner: ChildProfile): string {
-  return `הצירוף ${formatTile(owner)} כבר שייך ל${owner.name}.`;
+  return `ל${owner.name} כבר יש ${formatTile(owner)}.`;
 }
 
 export function formatTileConflictError(owner: ChildProfile): string {

@@ -7,11 +7,11 @@ export const SETTINGS_STRINGS = {
   playSample: 'השמעת דוגמה',
   muted: 'הקול מושתק, ולכן הילדים לא ישמעו את המילים ואת ההוראות.',
   music: 'מוזיקת רקע',
-  musicDescription: 'מתנגנת במסכי הילדים, ונחלשת בזמן דיבור',
+  musicDescription: 'מתנגנת במסכי הילדים בלבד',
   hint: 'רמז',
-  hintDescription: 'אחרי שתי טעויות, התשובה הנכונה זוהרת',
+  hintDescription: 'התשובה הנכונה זוהרת אחרי שתי טעויות',
   rightToLeft: 'תצוגה מימין לשמאל',
-  rightToLeftDescription: 'פועלת תמיד, בכיוון הקריאה בעברית',
+  rightToLeftDescription: 'פועלת תמיד, בלי אפשרות כיבוי',
   footnote: 'ההגדרות נשמרות מיד וחלות על כל הילדים במכשיר.',
 } as const;
 
