@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { DRAFT_STRINGS } from '@/data/strings/stationEditorStrings';
+
+import { Banner } from '../adult/Banner';
+
+interface Props {
+  errorMessage: string | null;
+  hasDraftWriteFailed: boolean;
+}
+
+/** Shows why a save failed, or else warns that the draft exists only in memory. */
+export function SaveProblemBanner({
+  errorMessage,
+  hasDraftWriteFailed,
+}: Props): ReactElement | null {
+  if (errorMessage) return <Banner kind="error" message={errorMessage} />;
+  return hasDraftWriteFailed ? <Banner kind="warning" message={DRAFT_STRINGS.writeFailed} /> : null;
+}

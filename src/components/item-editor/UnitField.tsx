@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from 'react';
+
+import {
+  FIELD_STRINGS,
+  formatOtherSoundLabel,
+  ITEM_STRINGS,
+} from '@/data/strings/itemEditorStrings';
+import { changeSounds } from '@/domain/editor/itemDraft';
+import { suggestClosingUnits, suggestOpeningUnits } from '@/domain/editor/suggestUnits';
+import {
+  formatSoundWithLetter,
+  getClosingLetter,
+  getOpeningLetter,
+} from '@/domain/phonology/letters';
+import { getUnitAudioUri } from '@/domain/schemas/mediaUri';
+import { useClipPlayback } from '@/hooks/useClipPlayback';
+import type { ItemEditor } from '@/hooks/useItemEditor';
+
+import { MissingFieldError } from './MissingFieldError';
+import { SoundPicker } from './SoundPicker';
+import { SoundTile } from './SoundTile';
+import { TileGroup } from './TileGroup';
+import { Button } from '../common/adult/Button';
+
+const UNIT_FIELDS = {
+  openingUnit: { unitIndex: 0, suggestUnits: suggestOpeningUnits, getLetter: getOpeningLetter },
+  closingUnit: { unitIndex: -1, suggestUnits: suggestClosingUnits, getLetter: getClosingLetter },
+};
+
+interface Props {
+  editor: ItemEditor;
+  field: keyof typeof UNIT_FIELDS;
+}
+
+/** Offers the analysed unit, or else the likely ones. Selecting a unit plays it. */
+export function UnitField({ editor, field }: Props): ReactElement {
+  const { draft, analysis, updateDraft } = editor;
+  const playClip = useClipPlayback();
+  const [isPickerOpen, setPickerOpen] = useState(false);
+  const { unitIndex, suggestUnits, getLetter } = UNIT_FIELDS[field];
+  const { name } = FIELD_STRINGS[field];
+
+  const selectedUnit = draft[field];
+  const analysedUnit = analysis.units.at(unitIndex);
+  const suggestedUnits = analysedUnit ? [analysedUnit] : suggestUnits(analysis.word);
+  const units = [...new Set([...suggestedUnits, ...(selectedUnit ? [selectedUnit] : [])])];
+
+  function selectUnit(unit: string): void {
+    void updateDraft((current) => changeSounds(current, { [field]: unit }));
+    void playClip(getUnitAudioUri(unit), unit);
+  }
+
+  return (
+    <>
+      <TileGroup label={name}>
+        {units.map((unit) => (
+          <SoundTile
+            key={unit}
+            label={formatSoundWithLetter(unit, getLetter(analysis.word, unit))}
+            groupName={name}
+            isSelected={unit === selectedUnit}
+            onPress={() => selectUnit(unit)}
+          />
+        ))}
+        <Button
+          variant="secondary"
+          label={ITEM_STRINGS.otherSound}
+          accessibilityLabel={formatOtherSoundLabel(name)}
+          onPress={() => setPickerOpen(true)}
+        />
+      </TileGroup>
+      <MissingFieldError editor={editor} field={field} />
+      {isPickerOpen && (
+        <SoundPicker
+          title={name}
+          selectedUnit={selectedUnit}
+          initialUnit={selectedUnit ?? units[0]}
+          onSelect={selectUnit}
+          onClose={() => setPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

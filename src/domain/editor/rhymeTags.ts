@@ -1,0 +1,50 @@
+import { getRhymeGroup, getUnits, getVowel } from '../phonology/phonemes';
+import { groupBy } from '../rounds/collections';
+import type { Item } from '../schemas/station';
+
+export interface RhymeTag {
+  tag: string;
+  words: string[];
+  /** Whether one of `words` ends like the edited word. Only the adult knows the stress. */
+  isSuggested: boolean;
+}
+
+/** The tag of a built-in word is in phoneme notation, which an adult is never shown. */
+export function isPhonemeTag(tag: string): boolean {
+  return /^[a-z?]+$/.test(tag);
+}
+
+function getLastVowel(units: string[]): string | undefined {
+  return units.flatMap((unit) => getVowel(unit) ?? []).pop();
+}
+
+function hasSameEnding(item: Item, closingUnit: string | null, units: string[]): boolean {
+  if (item.closingUnit !== closingUnit) return false;
+  if (!item.phonemes || units.length === 0) return true;
+  return getLastVowel(getUnits(item.phonemes)) === getLastVowel(units);
+}
+
+/** Lists the tags of `items` for a word with `closingUnit` and `units`, suggested tags first. */
+export function listRhymeTags(
+  items: Item[],
+  closingUnit: string | null,
+  units: string[],
+): RhymeTag[] {
+  return [...groupBy(items, (item) => item.rhymeGroup)]
+    .map(([tag, members]) => ({
+      tag,
+      words: members.map((item) => item.word),
+      isSuggested: members.some((item) => hasSameEnding(item, closingUnit, units)),
+    }))
+    .sort((first, second) => Number(second.isSuggested) - Number(first.isSuggested));
+}
+
+/** Returns the tag under which `items` hold a rhyme of `builtInItem`, or else its own tag. */
+export function findRhymeTag(builtInItem: Item, items: Item[]): string | null {
+  if (builtInItem.rhymeGroup === null) return null;
+  const rhymingItem = items.find(
+    ({ phonemes, rhymeGroup }) =>
+      rhymeGroup !== null && phonemes && getRhymeGroup(phonemes) === builtInItem.rhymeGroup,
+  );
+  return rhymingItem?.rhymeGroup ?? builtInItem.rhymeGroup;
+}
