@@ -18,7 +18,7 @@ type Journal = z.infer<typeof journalSchema>;
 type Changes = Map<string, 'set' | 'remove'>;
 
 /** Adds multi-key transactions to a storage. Calls must not overlap. */
-export interface JournalledStorage extends KeyValueStorage {
+interface JournalledStorage extends KeyValueStorage {
   /**
    * Completes or rolls back an interrupted transaction. When a write fails, reads still see the
    * transaction's outcome, and the recovery is repeated before the next write.

@@ -8,7 +8,7 @@ import { parseJson } from './parseJson';
 import { preserveValue } from './preservedValues';
 
 /** Upgrades the data by one format version. It runs again when interrupted, so it is idempotent. */
-export type MigrationStep = (storage: KeyValueStorage) => Promise<void>;
+type MigrationStep = (storage: KeyValueStorage) => Promise<void>;
 
 const versionSchema = z.int().min(0);
 

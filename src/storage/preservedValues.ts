@@ -8,7 +8,7 @@ const INDEX_KEY = getIndexKey('preserved');
 const indexSchema = z.array(z.string().startsWith(PRESERVED_PREFIX));
 
 /** The raw text of an unreadable value that was found under `key`. */
-export interface PreservedValue {
+interface PreservedValue {
   key: string;
   preservedKey: string;
   text: string;

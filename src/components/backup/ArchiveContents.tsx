@@ -1,25 +1,56 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import {
   BACKUP_STRINGS,
+  formatChildCount,
   formatCreationTime,
+  formatStationCount,
   formatStationPreview,
   IMPORT_STRINGS,
 } from '@/data/strings/backupStrings';
-import type { ArchivePreview } from '@/domain/backup/archivePreview';
+import type { ArchivePreview, StationPreview } from '@/domain/backup/archivePreview';
 import { toAssetUri } from '@/domain/schemas/mediaUri';
-import { TONES } from '@/theme/colors';
+import { COLORS, TONES } from '@/theme/colors';
+import { RADIUS, SPACING } from '@/theme/metrics';
 
 import { Banner } from '../common/adult/Banner';
-import { RowCard } from '../common/adult/Card';
+import { Card, RowCard } from '../common/adult/Card';
 import { Row, RowIcon } from '../common/adult/Row';
+import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Picture } from '../common/Picture';
 
 const PICTURE_SIZE = 40;
 
+function StationRow({ stationPreview }: { stationPreview: StationPreview }): ReactElement {
+  const { title, iconId } = stationPreview.station;
+  return (
+    <Row
+      title={title}
+      description={formatStationPreview(stationPreview)}
+      leading={<Picture uri={toAssetUri(`words/${iconId}`)} size={PICTURE_SIZE} />}
+    />
+  );
+}
+
+function WordList({ words }: { words: string[] }): ReactElement {
+  return (
+    <Card title={BACKUP_STRINGS.words}>
+      <View style={styles.words}>
+        {words.map((word, index) => (
+          <View key={index} style={styles.word}>
+            <AppText variant="pointed">{word}</AppText>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
 export function ArchiveContents({ preview }: { preview: ArchivePreview }): ReactElement {
   const { kind, createdAt, children, stations } = preview;
+  const words = kind === 'station' ? stations.flatMap((station) => station.words) : [];
   return (
     <>
       <RowCard>
@@ -31,7 +62,7 @@ export function ArchiveContents({ preview }: { preview: ArchivePreview }): React
       </RowCard>
       <Banner kind="info" message={IMPORT_STRINGS[kind].mergeNote} />
       {children.length > 0 && (
-        <RowCard title={BACKUP_STRINGS.children}>
+        <RowCard title={formatChildCount(children.length)}>
           {children.map(({ profile, isNew }) => (
             <Row
               key={profile.id}
@@ -43,20 +74,23 @@ export function ArchiveContents({ preview }: { preview: ArchivePreview }): React
         </RowCard>
       )}
       {stations.length > 0 && (
-        <RowCard title={BACKUP_STRINGS.stations}>
-          {stations.map((stationPreview) => {
-            const { id, title, iconId } = stationPreview.station;
-            return (
-              <Row
-                key={id}
-                title={title}
-                description={formatStationPreview(stationPreview)}
-                leading={<Picture uri={toAssetUri(`words/${iconId}`)} size={PICTURE_SIZE} />}
-              />
-            );
-          })}
+        <RowCard title={kind === 'backup' ? formatStationCount(stations.length) : undefined}>
+          {stations.map((stationPreview) => (
+            <StationRow key={stationPreview.station.id} stationPreview={stationPreview} />
+          ))}
         </RowCard>
       )}
+      {words.length > 0 && <WordList words={words} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  words: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  word: {
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.control,
+    backgroundColor: COLORS.background,
+  },
+});

@@ -27,12 +27,12 @@ export const BACKUP_STRINGS = {
   creating: 'מכינים את הקובץ…',
   shareAgain: 'שיתוף הקובץ שוב',
   sharingUnavailable: 'אי אפשר לשתף קבצים במכשיר הזה, ולכן הקובץ לא יצא מהאפליקציה.',
-  unsavedRounds: 'הסיבובים האחרונים עוד לא נשמרו במכשיר, ולכן אינם בגיבוי.',
+  unsavedRounds: 'הסבבים האחרונים עוד לא נשמרו במכשיר, ולכן אינם בגיבוי.',
   waitUntilDone: 'עוד רגע, הפעולה עדיין לא הסתיימה.',
 
   fromFileTitle: 'הוספה מקובץ',
   restoreTitle: 'שחזור מגיבוי',
-  restoreDescription: 'למכשיר חדש, או לאיחוד של שני מכשירים',
+  restoreDescription: 'למכשיר חדש או לאיחוד מכשירים',
   stationImportTitle: 'ייבוא תחנה',
   stationImportDescription: 'תחנה ששיתפו איתכם',
 
@@ -40,8 +40,7 @@ export const BACKUP_STRINGS = {
   pickOtherFile: 'בחירת קובץ אחר',
   refusedTitle: 'הקובץ לא נוסף',
   nothingChanged: 'הנתונים במכשיר לא השתנו.',
-  children: 'ילדים',
-  stations: 'תחנות',
+  words: 'המילים בתחנה',
   newChild: 'פרופיל חדש',
   existingChild: 'כבר במכשיר, התרגול יאוחד',
   importing: 'מוסיפים את הנתונים…',
@@ -69,10 +68,10 @@ export const BACKUP_STRINGS = {
 export const IMPORT_STRINGS = {
   backup: {
     introTitle: 'בחרו קובץ גיבוי',
-    introMessage:
-      'לפני השחזור תראו מה יש בקובץ. הנתונים יצורפו למה שכבר במכשיר, ושום דבר לא יימחק.',
+    introMessage: 'לפני השחזור תראו מה יש בקובץ. שום דבר במכשיר לא יימחק.',
     fileTitle: 'קובץ גיבוי',
-    mergeNote: 'שום דבר לא יימחק. במה שכבר קיים כאן נשמרים הפרטים שבמכשיר, והכוכבים הטובים ביותר.',
+    mergeNote:
+      'שום דבר לא יימחק. פרטים שכבר במכשיר יישארו כפי שהם, ובכל תחנה תישמר התוצאה הטובה ביותר.',
     confirm: 'שחזור',
     doneTitle: 'השחזור הושלם',
     doneMessage: 'כל מה שבגיבוי נמצא עכשיו במכשיר.',
@@ -147,10 +146,17 @@ export function formatStationFileName(title: string): string {
   return `תחנה - ${title}.zip`;
 }
 
+export function formatChildCount(childCount: number): string {
+  return childCount === 0 ? 'אין ילדים' : formatCount(childCount, 'פרופיל אחד', 'ילדים');
+}
+
+export function formatStationCount(stationCount: number): string {
+  return formatCount(stationCount, 'תחנה אחת', 'תחנות');
+}
+
 export function formatContents(childCount: number, stationCount: number): string {
-  const children = childCount === 0 ? 'אין ילדים' : formatCount(childCount, 'ילד/ה אחד/ת', 'ילדים');
-  if (stationCount === 0) return children;
-  return `${children}, ${formatCount(stationCount, 'תחנה אחת משלכם', 'תחנות משלכם')}`;
+  const children = formatChildCount(childCount);
+  return stationCount === 0 ? children : `${children}, ${formatStationCount(stationCount)} משלכם`;
 }
 
 export function formatCreationTime(createdAt: string): string {
@@ -161,8 +167,8 @@ export function formatItemCount(itemCount: number): string {
   return itemCount === 0 ? 'עדיין בלי מילים' : formatCount(itemCount, 'מילה אחת', 'מילים');
 }
 
-export function formatStationPreview({ isNew, itemCount, newItemCount }: StationPreview): string {
-  if (isNew) return `תחנה חדשה, ${formatItemCount(itemCount)}`;
+export function formatStationPreview({ isNew, words, newItemCount }: StationPreview): string {
+  if (isNew) return `תחנה חדשה, ${formatItemCount(words.length)}`;
   if (newItemCount === 0) return 'כבר במכשיר, אין מילים חדשות';
   return `כבר במכשיר, ${formatCount(newItemCount, 'מילה אחת תתווסף', 'מילים יתווספו')}`;
 }

@@ -3,7 +3,7 @@ import { getNewValues, mergeStations } from './merge';
 import type { ChildProfile } from '../schemas/profile';
 import type { CustomStation, Station } from '../schemas/station';
 
-export interface ChildPreview {
+interface ChildPreview {
   profile: ChildProfile;
   isNew: boolean;
 }
@@ -11,7 +11,7 @@ export interface ChildPreview {
 export interface StationPreview {
   station: Station;
   isNew: boolean;
-  itemCount: number;
+  words: string[];
   newItemCount: number;
 }
 
@@ -33,7 +33,7 @@ function previewStation(imported: CustomStation, localStations: CustomStation[])
   return {
     station: mergeStations(local, imported).station,
     isNew: local === null,
-    itemCount: imported.items.length,
+    words: imported.items.map(({ word }) => word),
     newItemCount: getNewValues(local?.items ?? [], imported.items).length,
   };
 }

@@ -24,7 +24,7 @@ type ArchiveContents = Pick<Manifest, 'kind' | 'settings' | 'profiles' | 'feedba
   stations: CustomStation[];
 };
 
-export interface ExportOptions {
+interface ExportOptions {
   fileName: string;
   onProgress: ProgressListener;
 }

@@ -14,7 +14,7 @@ const ENTRY_DATE = new Date(2020, 0, 1);
 const DEFLATE_OPTIONS = { level: 1 } as const;
 
 /** Writes each entry at once. Enforces the reader's limits, so every result can be imported. */
-export interface ZipWriter {
+interface ZipWriter {
   addJson(name: string, value: unknown): void;
   /** Stores `bytes` as they are, since photos and recordings are already compressed. */
   addBytes(name: string, bytes: Uint8Array): void;

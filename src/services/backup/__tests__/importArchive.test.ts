@@ -120,7 +120,7 @@ describe('restoring a backup', () => {
     expect(await previewArchive(target, archive)).toMatchObject({
       kind: 'backup',
       children: [{ isNew: false }, { isNew: true }],
-      stations: [{ isNew: false, itemCount: 4, newItemCount: 3 }],
+      stations: [{ isNew: false, newItemCount: 3 }],
     });
   });
 
