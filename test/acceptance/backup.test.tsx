@@ -132,6 +132,22 @@ test.each([/^ייבוא תחנה,/, /^שחזור מגיבוי,/])(
   },
 );
 
+test('a station shared from its editor imports without any child', async () => {
+  await renderApp(source);
+  await openAdultHome();
+  await pressControl(/^התחנות שלי,/);
+  await pressControl(/^המשפחה שלי/);
+  await pressControl(/^שיתוף התחנה,/);
+  await runTransfer('שיתוף התחנה');
+
+  const colleague = await openDevice();
+  await importBytes(colleague, source.documents.sharedFiles[0]!.bytes);
+  expect(await readAllData(colleague)).toMatchObject({
+    stations: [buildRecordedStation()],
+    children: [],
+  });
+});
+
 describe('unreadable settings', () => {
   beforeEach(async () => {
     target.storage.values.set(SETTINGS_KEY, '{"music":');
