@@ -1,37 +1,46 @@
-const ASSET_TRANSFORM = { '\\.(m4a|webp)$': '<rootDir>/test/support/assetTransformer.js' };
+function createProject(displayName, scriptTransforms, options) {
+  return {
+    displayName,
+    roots: ['src', 'test', 'scripts', 'plugins'].map((directory) => `<rootDir>/${directory}`),
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+    transform: {
+      '\\.(m4a|webp)$': '<rootDir>/test/support/assetTransformer.js',
+      ...scriptTransforms,
+    },
+    ...options,
+  };
+}
 
-const SHARED_OPTIONS = {
-  roots: ['src', 'test', 'scripts', 'plugins'].map((directory) => `<rootDir>/${directory}`),
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
-  transform: ASSET_TRANSFORM,
-};
-
-const NATIVE_OPTIONS = {
-  ...SHARED_OPTIONS,
-  resolver: 'react-native-worklets/jest/resolver.js',
-  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/setUpNativeTests.ts'],
-};
-
-// Tests that import React Native or Expo: every .tsx test, and the adapter tests.
-const NATIVE_TESTS = ['**/*.test.tsx', '**/*.adapter.test.ts'];
+/** The app's own components run through React Compiler, as they do in the app. */
+function createNativeProject(platform, testMatch) {
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
+  return createProject(
+    platform,
+    {
+      'node_modules.*\\.[jt]sx?$': ['babel-jest', { caller: { ...caller, isNodeModule: true } }],
+      '\\.[jt]sx?$': ['babel-jest', { caller }],
+    },
+    {
+      testMatch,
+      preset: `jest-expo/${platform}`,
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setUpNativeTests.ts'],
+    },
+  );
+}
 
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 240_000,
   watchman: false,
+  workerIdleMemoryLimit: '1500MB',
   projects: [
-    {
-      ...SHARED_OPTIONS,
-      displayName: 'node',
-      testMatch: ['**/*.test.ts', '!**/*.adapter.test.ts'],
-      transform: { ...ASSET_TRANSFORM, '\\.[jt]sx?$': 'babel-jest' },
-    },
-    { ...NATIVE_OPTIONS, displayName: 'ios', preset: 'jest-expo/ios', testMatch: NATIVE_TESTS },
-    {
-      ...NATIVE_OPTIONS,
-      displayName: 'android',
-      preset: 'jest-expo/android',
-      testMatch: ['**/test/acceptance/*.test.tsx'],
-    },
+    createProject(
+      'node',
+      { '\\.[jt]sx?$': 'babel-jest' },
+      { testMatch: ['**/*.test.ts', '!**/*.adapter.test.ts'] },
+    ),
+    createNativeProject('ios', ['**/*.test.tsx', '**/*.adapter.test.ts']),
+    createNativeProject('android', ['**/test/acceptance/*.test.tsx']),
   ],
 };

@@ -9,8 +9,9 @@ import type { Turn } from '@/stores/play/playState';
 import { BasketView } from './BasketView';
 import { getBox } from './boardLayout';
 import { isAnswerShown, isTurnInteractive, type BoardProps } from './boardProps';
-import { DraggableCard, type CardPose } from './DraggableCard';
+import { DraggableCard } from './DraggableCard';
 import { getDemonstrationPose } from './GestureHand';
+import type { CardPose } from './useCardMotion';
 import type { Box } from '../../common/placement';
 
 /** Returns the pictures that earlier rounds, and this one once decided, put in the basket. */

@@ -1,14 +1,7 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withSpring,
-  withTiming,
-} from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 
 import { CHILD_STRINGS, formatMoveAction, joinLabel } from '@/data/strings/childStrings';
 import type { RoundState } from '@/domain/rounds/round';
@@ -18,24 +11,13 @@ import { RADIUS } from '@/theme/metrics';
 
 import { findDropTarget, getBox, type BoardLayout } from './boardLayout';
 import { SpokenHighlight } from './SpokenHighlight';
-import { useShake } from './useShake';
+import { useCardMotion, type CardPose } from './useCardMotion';
 import { FADE_IN, POP_IN } from '../../common/animations';
 import { Glow } from '../../common/child/Glow';
 import { Tile } from '../../common/child/Tile';
 import { ItemPicture } from '../../common/ItemPicture';
 import { Motion } from '../../common/Motion';
 import { getBoxStyle, type Point } from '../../common/placement';
-
-const SPRING = { damping: 16, stiffness: 190, mass: 1 };
-const LIFT_SCALE = 1.08;
-
-/** Where the game, rather than the child, moves a card. */
-export interface CardPose extends Point {
-  scale: number;
-  opacity: number;
-  delayMs: number;
-  durationMs: number;
-}
 
 interface Props {
   item: Item;
@@ -48,93 +30,31 @@ interface Props {
   onDrop(targetId: string): RoundState | null;
 }
 
-/** Dragging changes only shared values, so it causes no React render. */
+/** A picture that is dragged onto a target, or moved there by an accessibility action. */
 export function DraggableCard(props: Props): ReactElement {
   const { item, layout, targets, pose, isEnabled, isGlowing, onTouch, onDrop } = props;
   const box = getBox(layout, item.id);
-  const offsetX = useSharedValue(0);
-  const offsetY = useSharedValue(0);
-  const scale = useSharedValue(1);
-  const opacity = useSharedValue(1);
-  const { angle, startShake } = useShake();
-  const isPosed = pose !== null;
-
-  const { x = box.x, y = box.y, delayMs = 0, durationMs = 0 } = pose ?? {};
-  const poseScale = pose?.scale ?? 1;
-  const poseOpacity = pose?.opacity ?? 1;
-  useEffect(() => {
-    if (!isPosed) return;
-    const moveTo = (value: number): number =>
-      withDelay(delayMs, withTiming(value, { duration: durationMs }));
-    offsetX.set(moveTo(x - box.x));
-    offsetY.set(moveTo(y - box.y));
-    scale.set(moveTo(poseScale));
-    opacity.set(moveTo(poseOpacity));
-  }, [
-    isPosed,
-    x,
-    y,
-    poseScale,
-    poseOpacity,
-    delayMs,
-    durationMs,
-    box.x,
-    box.y,
-    offsetX,
-    offsetY,
-    scale,
-    opacity,
-  ]);
-
-  function springBack(): void {
-    offsetX.set(withSpring(0, SPRING));
-    offsetY.set(withSpring(0, SPRING));
-    scale.set(withSpring(1, SPRING));
-  }
+  const { cardStyle, createDragGesture, springBack, startShake } = useCardMotion(box, pose);
 
   function dropOnTarget(targetId: string | null): void {
     const state = targetId === null ? null : onDrop(targetId);
     if (state && state.status !== 'correct') startShake();
     // A decided round moves the card through `pose` instead.
-    if (!isPosed && (!state || state.status === 'open')) springBack();
+    if (!pose && (!state || state.status === 'open')) springBack();
   }
 
-  function releaseCard(translationX: number, translationY: number): void {
-    const point = { x: box.x + translationX, y: box.y + translationY };
-    const nearestId = findDropTarget(layout, [item.id, ...targets.map(({ id }) => id)], point);
+  function releaseCard(center: Point): void {
+    const nearestId = findDropTarget(layout, [item.id, ...targets.map(({ id }) => id)], center);
     dropOnTarget(nearestId === item.id ? null : nearestId);
   }
 
-  const panGesture = Gesture.Pan()
+  const panGesture = createDragGesture(onTouch, releaseCard)
     .withTestId(`card-${item.id}`)
-    .enabled(isEnabled)
-    .minDistance(0)
-    .onBegin(() => {
-      scale.set(LIFT_SCALE);
-      scheduleOnRN(onTouch);
-    })
-    .onUpdate(({ translationX, translationY }) => {
-      offsetX.set(translationX);
-      offsetY.set(translationY);
-    })
-    .onFinalize(({ translationX, translationY }, isReleased) => {
-      scheduleOnRN(releaseCard, isReleased ? translationX : 0, isReleased ? translationY : 0);
-    });
-
-  const cardStyle = useAnimatedStyle(() => ({
-    opacity: opacity.get(),
-    zIndex: scale.get() === 1 && offsetX.get() === 0 && offsetY.get() === 0 ? 1 : 2,
-    transform: [
-      { translateX: box.x + offsetX.get() },
-      { translateY: offsetY.get() },
-      { scale: scale.get() },
-      { rotate: `${angle.get()}deg` },
-    ],
-  }));
+    .enabled(isEnabled);
 
   return (
     <>
-      {!isPosed && <Motion animation={FADE_IN} style={[getBoxStyle(box), styles.slot]} />}
+      {!pose && <Motion animation={FADE_IN} style={[getBoxStyle(box), styles.slot]} />}
       <GestureDetector gesture={panGesture}>
         <Animated.View
           accessible

@@ -10,7 +10,7 @@ import Animated, {
 
 import { toAssetUri } from '@/domain/schemas/mediaUri';
 
-import type { CardPose } from './DraggableCard';
+import type { CardPose } from './useCardMotion';
 import { Picture } from '../../common/Picture';
 import { getBoxStyle, type Box, type Point } from '../../common/placement';
 

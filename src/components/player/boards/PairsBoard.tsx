@@ -6,8 +6,9 @@ import type { Turn } from '@/stores/play/playState';
 
 import { getBox, type BoardLayout } from './boardLayout';
 import { getAnswerIds, isAnswerShown, isTurnInteractive, type BoardProps } from './boardProps';
-import { DraggableCard, type CardPose } from './DraggableCard';
+import { DraggableCard } from './DraggableCard';
 import { getDemonstrationPose } from './GestureHand';
+import type { CardPose } from './useCardMotion';
 
 const JOIN_TIMING = { delayMs: 0, durationMs: 450 };
 const PAIR_GAP = 18;
