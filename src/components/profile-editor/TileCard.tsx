@@ -21,6 +21,7 @@ import { Picture } from '../common/Picture';
 import { Touchable } from '../common/Touchable';
 
 const AVATAR_IDS = Array.from({ length: AVATAR_COUNT }, (_, avatarId) => avatarId);
+const MAX_AVATAR_SIZE = 76;
 
 export function TileCard({ form }: { form: ProfileForm }): ReactElement {
   const { fields, tileOwner, unusedTile, updateFields } = form;
@@ -91,7 +92,8 @@ const styles = StyleSheet.create({
   avatarOption: { width: '16.66%', alignItems: 'center', padding: 2 },
   avatar: {
     width: '100%',
-    maxWidth: 76,
+    maxWidth: MAX_AVATAR_SIZE,
+    maxHeight: MAX_AVATAR_SIZE,
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
