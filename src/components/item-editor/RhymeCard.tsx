@@ -19,7 +19,7 @@ const COLLAPSED_TAG_COUNT = 4;
 
 /** Returns the station's tags, after the word's own built-in tag if no other word has it. */
 function getTagOptions({ draft, analysis, context }: ItemEditor): RhymeTag[] {
-  const tags = listRhymeTags(context.otherItems, draft.closingUnit, analysis.units);
+  const tags = listRhymeTags(context.otherItems, analysis, draft.closingUnit);
   const ownTag = [draft.rhymeGroup, getKnownItem(analysis)?.rhymeGroup].find(
     (tag) => tag && isPhonemeTag(tag),
   );

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 
 import { ITEM_STRINGS } from '@/data/strings/itemEditorStrings';
 import { listUnits } from '@/domain/editor/suggestUnits';
@@ -7,10 +8,11 @@ import { getConsonant } from '@/domain/phonology/phonemes';
 
 import { SoundTile } from './SoundTile';
 import { TileGroup } from './TileGroup';
+import { useAdultContentStyle } from '../common/adult/AdultScreen';
 import { Button } from '../common/adult/Button';
 import { Card } from '../common/adult/Card';
 import { AppText } from '../common/AppText';
-import { OptionsDialog } from '../common/insights/OptionsDialog';
+import { FullScreenModal } from '../common/editor/FullScreenModal';
 
 interface Props {
   title: string;
@@ -25,39 +27,42 @@ interface Props {
 export function SoundPicker(props: Props): ReactElement {
   const { title, selectedUnit, initialUnit = '?', onSelect, onClose } = props;
   const [consonant, setConsonant] = useState(getConsonant(initialUnit));
+  const contentStyle = useAdultContentStyle();
   const units = listUnits(consonant);
   return (
-    <OptionsDialog title={title} onClose={onClose}>
-      <Card>
-        <TileGroup label={ITEM_STRINGS.letters}>
-          {CONSONANTS.map((option) => (
-            <SoundTile
-              key={option}
-              label={formatSound(option)}
-              groupName={ITEM_STRINGS.letters}
-              isSelected={option === consonant}
-              onPress={() => setConsonant(option)}
-            />
-          ))}
-        </TileGroup>
-        <AppText variant="caption">{ITEM_STRINGS.soundPickerHint}</AppText>
-        <TileGroup label={ITEM_STRINGS.vowels}>
-          {units.map((unit) => (
-            <SoundTile
-              key={unit}
-              label={formatSound(unit)}
-              groupName={ITEM_STRINGS.vowels}
-              isSelected={unit === selectedUnit}
-              onPress={() => onSelect(unit)}
-            />
-          ))}
-        </TileGroup>
-      </Card>
-      <Button
-        label={ITEM_STRINGS.confirmSound}
-        isDisabled={!units.some((unit) => unit === selectedUnit)}
-        onPress={onClose}
-      />
-    </OptionsDialog>
+    <FullScreenModal title={title} onClose={onClose}>
+      <ScrollView contentContainerStyle={contentStyle}>
+        <Card>
+          <TileGroup label={ITEM_STRINGS.letters}>
+            {CONSONANTS.map((option) => (
+              <SoundTile
+                key={option}
+                label={formatSound(option)}
+                groupName={ITEM_STRINGS.letters}
+                isSelected={option === consonant}
+                onPress={() => setConsonant(option)}
+              />
+            ))}
+          </TileGroup>
+          <AppText variant="caption">{ITEM_STRINGS.soundPickerHint}</AppText>
+          <TileGroup label={ITEM_STRINGS.vowels}>
+            {units.map((unit) => (
+              <SoundTile
+                key={unit}
+                label={formatSound(unit)}
+                groupName={ITEM_STRINGS.vowels}
+                isSelected={unit === selectedUnit}
+                onPress={() => onSelect(unit)}
+              />
+            ))}
+          </TileGroup>
+        </Card>
+        <Button
+          label={ITEM_STRINGS.confirmSound}
+          isDisabled={!units.some((unit) => unit === selectedUnit)}
+          onPress={onClose}
+        />
+      </ScrollView>
+    </FullScreenModal>
   );
 }

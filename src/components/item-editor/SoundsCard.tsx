@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ANALYSIS_MESSAGES, FIELD_STRINGS, ITEM_STRINGS } from '@/data/strings/itemEditorStrings';
 import { changeSounds } from '@/domain/editor/itemDraft';
 import { MAX_COUNT_ANSWER } from '@/domain/schemas/exercise';
 import type { ItemEditor } from '@/hooks/useItemEditor';
+import { SPACING } from '@/theme/metrics';
 
 import { MissingFieldError } from './MissingFieldError';
 import { SoundTile } from './SoundTile';
@@ -44,11 +46,17 @@ export function SoundsCard({ editor }: { editor: ItemEditor }): ReactElement {
       </TileGroup>
       {!isAnalysed && <AppText variant="caption">{ITEM_STRINGS.unitCountHint}</AppText>}
       <MissingFieldError editor={editor} field="unitCount" />
-      <UnitField editor={editor} field="openingUnit" />
-      <UnitField editor={editor} field="closingUnit" />
+      <View style={styles.units}>
+        <UnitField editor={editor} field="openingUnit" />
+        <UnitField editor={editor} field="closingUnit" />
+      </View>
       {isSubmitted && validation.hasConflictingUnits && (
         <FieldError message={ITEM_STRINGS.conflictingUnits} />
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  units: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+});

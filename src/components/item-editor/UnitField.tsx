@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import {
   FIELD_STRINGS,
@@ -7,14 +8,11 @@ import {
 } from '@/data/strings/itemEditorStrings';
 import { changeSounds } from '@/domain/editor/itemDraft';
 import { suggestClosingUnits, suggestOpeningUnits } from '@/domain/editor/suggestUnits';
-import {
-  formatSoundWithLetter,
-  getClosingLetter,
-  getOpeningLetter,
-} from '@/domain/phonology/letters';
+import { formatClosingUnit, formatOpeningUnit } from '@/domain/editor/unitLabels';
 import { getUnitAudioUri } from '@/domain/schemas/mediaUri';
 import { useClipPlayback } from '@/hooks/useClipPlayback';
 import type { ItemEditor } from '@/hooks/useItemEditor';
+import { SPACING } from '@/theme/metrics';
 
 import { MissingFieldError } from './MissingFieldError';
 import { SoundPicker } from './SoundPicker';
@@ -23,8 +21,8 @@ import { TileGroup } from './TileGroup';
 import { Button } from '../common/adult/Button';
 
 const UNIT_FIELDS = {
-  openingUnit: { unitIndex: 0, suggestUnits: suggestOpeningUnits, getLetter: getOpeningLetter },
-  closingUnit: { unitIndex: -1, suggestUnits: suggestClosingUnits, getLetter: getClosingLetter },
+  openingUnit: { unitIndex: 0, suggestUnits: suggestOpeningUnits, formatUnit: formatOpeningUnit },
+  closingUnit: { unitIndex: -1, suggestUnits: suggestClosingUnits, formatUnit: formatClosingUnit },
 };
 
 interface Props {
@@ -37,7 +35,7 @@ export function UnitField({ editor, field }: Props): ReactElement {
   const { draft, analysis, updateDraft } = editor;
   const playClip = useClipPlayback();
   const [isPickerOpen, setPickerOpen] = useState(false);
-  const { unitIndex, suggestUnits, getLetter } = UNIT_FIELDS[field];
+  const { unitIndex, suggestUnits, formatUnit } = UNIT_FIELDS[field];
   const { name } = FIELD_STRINGS[field];
 
   const selectedUnit = draft[field];
@@ -51,12 +49,12 @@ export function UnitField({ editor, field }: Props): ReactElement {
   }
 
   return (
-    <>
+    <View style={styles.field}>
       <TileGroup label={name}>
         {units.map((unit) => (
           <SoundTile
             key={unit}
-            label={formatSoundWithLetter(unit, getLetter(analysis.word, unit))}
+            label={formatUnit(analysis.word, unit)}
             groupName={name}
             isSelected={unit === selectedUnit}
             onPress={() => selectUnit(unit)}
@@ -79,6 +77,10 @@ export function UnitField({ editor, field }: Props): ReactElement {
           onClose={() => setPickerOpen(false)}
         />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { flexGrow: 1, maxWidth: '100%', gap: SPACING.xs },
+});

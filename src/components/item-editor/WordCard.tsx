@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { formatMediaOffer, ITEM_STRINGS, WORD_ERRORS } from '@/data/strings/itemEditorStrings';
+import {
+  formatMediaOffer,
+  formatSoundsSummary,
+  ITEM_STRINGS,
+  WORD_ERRORS,
+} from '@/data/strings/itemEditorStrings';
 import {
   changeWord,
   fillBuiltInMedia,
@@ -69,6 +74,7 @@ export function WordCard({ editor }: { editor: ItemEditor }): ReactElement {
   const { draft, analysis, context, updateDraft, isSubmitted } = editor;
   const { wordError } = editor.validation;
   const isErrorShown = wordError !== null && (isSubmitted || wordError !== 'empty');
+  const summary = wordError ? null : formatSoundsSummary(analysis.word, draft);
   const setWord = (text: string): void =>
     void updateDraft((current) => changeWord(current, text, context));
 
@@ -85,6 +91,11 @@ export function WordCard({ editor }: { editor: ItemEditor }): ReactElement {
         style={styles.input}
         onChangeText={setWord}
       />
+      {summary ? (
+        <AppText variant="pointed" color={COLORS.success} aria-live="polite" style={styles.summary}>
+          {summary}
+        </AppText>
+      ) : null}
       <MediaOffer editor={editor} />
       {analysis.kind === 'homograph' && (
         <>
@@ -100,6 +111,7 @@ export function WordCard({ editor }: { editor: ItemEditor }): ReactElement {
 
 const styles = StyleSheet.create({
   input: { minHeight: 56, fontFamily: FONTS.pointed, fontSize: 24 },
+  summary: { marginVertical: -SPACING.xs, fontSize: 17 },
   suggestion: {
     flexDirection: 'row',
     alignItems: 'center',

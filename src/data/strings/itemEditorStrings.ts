@@ -1,9 +1,11 @@
+import type { Sounds } from '@/domain/editor/itemDraft';
 import { isPhonemeTag } from '@/domain/editor/rhymeTags';
+import { formatClosingUnit, formatOpeningUnit } from '@/domain/editor/unitLabels';
 import type { ItemValidation, RequiredField } from '@/domain/editor/validateItem';
 import { MAX_COUNT_ANSWER } from '@/domain/schemas/exercise';
 import type { PermissionName } from '@/services/system/permissions';
 
-import { STATION_STRINGS } from './stationEditorStrings';
+import { formatUnitCount, STATION_STRINGS } from './stationEditorStrings';
 import { MAX_RECORDING_MS } from '../clipTimings';
 
 const MAX_RECORDING_SECONDS = MAX_RECORDING_MS / 1000;
@@ -105,6 +107,15 @@ export function formatValidationSummary(validation: ItemValidation): string | nu
     return `נשאר להשלים: ${missingFields.map((field) => FIELD_STRINGS[field].name).join(', ')}.`;
   }
   return hasConflictingUnits ? ITEM_STRINGS.conflictingUnits : null;
+}
+
+/** Returns null until all of `sounds` are set. */
+export function formatSoundsSummary(word: string, sounds: Sounds): string | null {
+  const { unitCount, openingUnit, closingUnit } = sounds;
+  if (!unitCount || !openingUnit || !closingUnit) return null;
+  const opening = formatOpeningUnit(word, openingUnit);
+  const closing = formatClosingUnit(word, closingUnit);
+  return `${formatUnitCount(unitCount)}, פותח: ${opening}, סוגר: ${closing}`;
 }
 
 export function formatMediaOffer(hasPicture: boolean, hasAudio: boolean): string {

@@ -1,3 +1,5 @@
+import type { WordAnalysis } from './analyzeWord';
+import { stripPoints } from '../phonology/normalizeHebrew';
 import { getRhymeGroup, getUnits, getVowel } from '../phonology/phonemes';
 import { groupBy } from '../rounds/collections';
 import type { Item } from '../schemas/station';
@@ -18,23 +20,34 @@ function getLastVowel(units: string[]): string | undefined {
   return units.flatMap((unit) => getVowel(unit) ?? []).pop();
 }
 
-function hasSameEnding(item: Item, closingUnit: string | null, units: string[]): boolean {
-  if (item.closingUnit !== closingUnit) return false;
-  if (!item.phonemes || units.length === 0) return true;
-  return getLastVowel(getUnits(item.phonemes)) === getLastVowel(units);
+/** Returns the ו or י before the last letter of `word`, if there is one. */
+function getLastVowelLetter(word: string): string | undefined {
+  return /([וי]).$/.exec(stripPoints(word))?.[1];
 }
 
-/** Lists the tags of `items` for a word with `closingUnit` and `units`, suggested tags first. */
+function hasSameEnding(
+  item: Item,
+  { word, units }: WordAnalysis,
+  closingUnit: string | null,
+): boolean {
+  if (item.closingUnit !== closingUnit) return false;
+  if (getVowel(closingUnit) !== null) return true;
+  return item.phonemes && units.length > 0
+    ? getLastVowel(getUnits(item.phonemes)) === getLastVowel(units)
+    : getLastVowelLetter(item.word) === getLastVowelLetter(word);
+}
+
+/** Lists the tags of `items` for the analysed word, suggested tags first. */
 export function listRhymeTags(
   items: Item[],
+  analysis: WordAnalysis,
   closingUnit: string | null,
-  units: string[],
 ): RhymeTag[] {
   return [...groupBy(items, (item) => item.rhymeGroup)]
     .map(([tag, members]) => ({
       tag,
       words: members.map((item) => item.word),
-      isSuggested: members.some((item) => hasSameEnding(item, closingUnit, units)),
+      isSuggested: members.some((item) => hasSameEnding(item, analysis, closingUnit)),
     }))
     .sort((first, second) => Number(second.isSuggested) - Number(first.isSuggested));
 }

@@ -8,6 +8,7 @@ import { SPACING } from '@/theme/metrics';
 import { Thumbnail } from './Thumbnail';
 import { IconButton } from '../adult/Button';
 import { AppText } from '../AppText';
+import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
 interface Props {
@@ -37,6 +38,7 @@ export function EditableRow(props: Props): ReactElement {
           <AppText variant="pointed">{title}</AppText>
           <AppText variant="caption">{description}</AppText>
         </View>
+        <Icon name="pencil" size={18} color={COLORS.primary} />
       </Touchable>
       {props.children}
       <IconButton
@@ -57,6 +59,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     paddingStart: SPACING.lg,
+    paddingEnd: SPACING.md,
     paddingVertical: SPACING.sm,
   },
   pressed: { backgroundColor: COLORS.pressed },
