@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { getChromiumLaunchOptions } from './scripts/preview/chromium';
+import { getChromiumLaunchOptions, PHONE_CONTEXT } from './scripts/preview/chromium';
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -14,11 +14,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: process.env.PREVIEW_URL,
-    viewport: { width: 390, height: 844 },
-    hasTouch: true,
-    isMobile: true,
-    locale: 'he-IL',
-    permissions: ['microphone', 'camera'],
+    ...PHONE_CONTEXT,
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: getChromiumLaunchOptions(),

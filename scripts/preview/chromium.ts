@@ -1,4 +1,4 @@
-import type { LaunchOptions } from '@playwright/test';
+import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
 import fs from 'node:fs';
 import path from 'node:path';
 
@@ -15,6 +15,14 @@ const CHROMIUM_FLAGS = [
   '--use-fake-device-for-media-stream',
 ];
 
+export const PHONE_CONTEXT: BrowserContextOptions = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  isMobile: true,
+  locale: 'he-IL',
+  permissions: ['microphone', 'camera'],
+};
+
 function findChromium(): string {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
 
@@ -29,7 +37,6 @@ function findChromium(): string {
   return executablePath;
 }
 
-/** The fake camera and microphone also need the browser context's `permissions`. */
 export function getChromiumLaunchOptions(): LaunchOptions {
   return { executablePath: findChromium(), args: CHROMIUM_FLAGS };
 }

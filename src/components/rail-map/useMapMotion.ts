@@ -1,6 +1,5 @@
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
-  cancelAnimation,
   clamp,
   Easing,
   useSharedValue,
@@ -13,6 +12,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 const RIDE_TIMING = { duration: 1500, easing: Easing.inOut(Easing.quad) };
 const STEP_TIMING = { duration: 450 };
 const PAN_SLOP = 10;
+/** A press reported this soon after the map moved is the end of that drag. */
+const PAN_RELEASE_MS = 150;
 
 export interface MapMotion {
   /** How far the map has moved to the right, in points. */
@@ -39,21 +40,16 @@ interface Options {
 export function useMapMotion({ initialIndex, maxScroll, spacing }: Options): MapMotion {
   const scroll = useSharedValue(Math.min(initialIndex * spacing, maxScroll));
   const distance = useSharedValue(initialIndex * spacing);
-  const hasPanned = useSharedValue(false);
+  const pannedAtMs = useSharedValue(0);
 
   // Later stations lie to the left, so a drag to the right moves towards them.
   const panGesture = Gesture.Pan()
-    .withTestId('map-pan')
     .activeOffsetX([-PAN_SLOP, PAN_SLOP])
-    .onBegin(() => hasPanned.set(false))
-    .onStart(() => {
-      hasPanned.set(true);
-      cancelAnimation(scroll);
-    })
     .onChange(({ changeX }) => {
       scroll.set(clamp(scroll.get() + changeX, 0, maxScroll));
     })
     .onEnd(({ velocityX }) => {
+      pannedAtMs.set(Date.now());
       scroll.set(withDecay({ velocity: velocityX, clamp: [0, maxScroll] }));
     });
 
@@ -61,7 +57,7 @@ export function useMapMotion({ initialIndex, maxScroll, spacing }: Options): Map
     scroll,
     distance,
     panGesture,
-    wasPanned: () => hasPanned.get(),
+    wasPanned: () => Math.abs(Date.now() - pannedAtMs.get()) < PAN_RELEASE_MS,
 
     scrollByStations(stationCount) {
       const stationIndex = Math.round(scroll.get() / spacing) + stationCount;

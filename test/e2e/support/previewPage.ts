@@ -6,6 +6,7 @@ export interface Point {
 }
 
 const DRAG_STEP_COUNT = 8;
+const TAP_DURATION_MS = 80;
 
 /** Drives the preview with real touch input, through the labels that a screen reader reads. */
 export class PreviewPage {
@@ -70,8 +71,9 @@ export class PreviewPage {
       const { top, bottom } = element.getBoundingClientRect();
       if (top < 120 || bottom > innerHeight - 120) element.scrollIntoView({ block: 'center' });
     });
-    const { x, y } = await this.getCenter(locator);
-    await this.page.touchscreen.tap(x, y);
+    await this.sendTouch('touchStart', await this.getCenter(locator));
+    await this.page.waitForTimeout(TAP_DURATION_MS);
+    await this.sendTouch('touchEnd');
   }
 
   /** Moves a finger from `from` to `to`, and leaves it down. */
