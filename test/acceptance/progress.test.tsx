@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildStationProgress } from '@test/builders/attempts';
 import { buildProfile } from '@test/builders/profiles';
 import type { FakeServices } from '@test/fakes/createFakeServices';
+import { createServicesAt, openPlayer, playToEnd } from '@test/support/playRounds';
 import { pressControl } from '@test/support/renderApp';
 
 import {
@@ -21,9 +21,10 @@ function openProgress(services: FakeServices): Promise<FakeServices> {
 
 describe('stations', () => {
   test('acceptance 8: three stars show in Progress after a run of first tries', async () => {
-    const services = await createHistory(buildHits(5));
-    const progress = buildStationProgress({ childId: NOA.id, stars: 3, currentType: null });
-    await services.repository.updateChildRecord(NOA.id, { progress });
+    const services = await createServicesAt();
+    await openPlayer(services);
+    await playToEnd(services);
+    screen.unmount();
     await openProgress(services);
 
     expect(screen.getByText('ג׳ונגל')).toBeOnTheScreen();
@@ -147,6 +148,22 @@ describe('focused practice', () => {
     await pressControl('התחלה ומסירת המכשיר');
 
     expect(screen.getByTestId('board-blend-choice')).toBeOnTheScreen();
+  });
+
+  test('the rounds target the chosen sound, count for the chosen child and give no stars', async () => {
+    const services = await createHistory([]);
+    await services.repository.updateChildRecord(ITAI.id, { demonstratedType: 'closing' });
+    await openAdultScreen('תרגול ממוקד', services);
+    await pressControl(/^בחירת ילד\/ה: נועה/);
+    await pressControl('איתי');
+    await pressControl('צליל סוגר');
+    await pressControl('הצליל ל');
+    await pressControl('התחלה ומסירת המכשיר');
+    await playToEnd(services);
+
+    const record = await services.repository.getChildRecord(ITAI.id);
+    expect(record?.summary.skills.closing?.sounds).toEqual({ l: Array(5).fill(null) });
+    expect(record?.progressByStation).toEqual({});
   });
 
   test('the bare-consonant option deselects א, which has no sound of its own', async () => {

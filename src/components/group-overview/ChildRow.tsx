@@ -77,7 +77,7 @@ export function ChildRow({ overview, now }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   pressed: { backgroundColor: COLORS.pressed },
-  text: { flex: 1, paddingStart: 6 },
+  text: { flex: 1, paddingStart: 6, paddingEnd: 2 },
   name: { fontSize: 14, lineHeight: 18 },
   date: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   detail: { flexShrink: 1, fontSize: 12, lineHeight: 17 },

@@ -28,8 +28,8 @@ export const INSIGHT_STRINGS = {
   noPractice: 'עוד אין תרגול',
   accuracyNote: `דיוק: תשובות נכונות בניסיון הראשון, ב־${RECENT_ROUND_COUNT} הסבבים האחרונים. איננו מסיקים מסקנות מפחות מ־${MIN_CONCLUSION_ROUND_COUNT} סבבים.`,
   hollowPointNote: `עיגול חלול מסמן שבוע עם פחות מ־${MIN_CONCLUSION_ROUND_COUNT} סבבים.`,
-  noWeakSounds: 'לא נמצא צליל שהטעויות בו חוזרות',
-  soundRule: `צליל מופיע כאן אחרי ${MIN_CONCLUSION_ROUND_COUNT} סבבים לפחות שעסקו בו, בצליל פותח או סוגר.`,
+  noWeakSounds: 'לא זוהה צליל לחיזוק',
+  soundRule: `צליל מופיע כאן כשהטעויות בו חוזרות, ורק אחרי ${MIN_CONCLUSION_ROUND_COUNT} סבבים לפחות שעסקו בו.`,
   noRecentWeeks: `לא היה תרגול ב־${WEEK_COUNT} השבועות האחרונים.`,
 } as const;
 

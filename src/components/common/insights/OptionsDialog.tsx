@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
     marginEnd: -SPACING.sm,
     marginBottom: -SPACING.sm,
   },
-  title: { flex: 1, paddingHorizontal: SPACING.xs },
+  title: { flex: 1, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.sm },
 });
