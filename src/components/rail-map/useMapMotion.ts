@@ -2,6 +2,7 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
   clamp,
   Easing,
+  ReduceMotion,
   useSharedValue,
   withDecay,
   withTiming,
@@ -12,8 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 const RIDE_TIMING = { duration: 1500, easing: Easing.inOut(Easing.quad) };
 const STEP_TIMING = { duration: 450 };
 const PAN_SLOP = 10;
-/** A press reported this soon after the map moved is the end of that drag. */
-const PAN_RELEASE_MS = 150;
+const PAN_RELEASE_TIMING = { duration: 150, reduceMotion: ReduceMotion.Never };
 
 export interface MapMotion {
   /** How far the map has moved to the right, in points. */
@@ -40,16 +40,18 @@ interface Options {
 export function useMapMotion({ initialIndex, maxScroll, spacing }: Options): MapMotion {
   const scroll = useSharedValue(Math.min(initialIndex * spacing, maxScroll));
   const distance = useSharedValue(initialIndex * spacing);
-  const pannedAtMs = useSharedValue(0);
+  // 1 during a drag; it falls to 0 just after the finger lifts.
+  const panActivity = useSharedValue(0);
 
   // Later stations lie to the left, so a drag to the right moves towards them.
   const panGesture = Gesture.Pan()
     .activeOffsetX([-PAN_SLOP, PAN_SLOP])
+    .onStart(() => panActivity.set(1))
     .onChange(({ changeX }) => {
       scroll.set(clamp(scroll.get() + changeX, 0, maxScroll));
     })
     .onEnd(({ velocityX }) => {
-      pannedAtMs.set(Date.now());
+      panActivity.set(withTiming(0, PAN_RELEASE_TIMING));
       scroll.set(withDecay({ velocity: velocityX, clamp: [0, maxScroll] }));
     });
 
@@ -57,7 +59,7 @@ export function useMapMotion({ initialIndex, maxScroll, spacing }: Options): Map
     scroll,
     distance,
     panGesture,
-    wasPanned: () => Math.abs(Date.now() - pannedAtMs.get()) < PAN_RELEASE_MS,
+    wasPanned: () => panActivity.get() > 0,
 
     scrollByStations(stationCount) {
       const stationIndex = Math.round(scroll.get() / spacing) + stationCount;

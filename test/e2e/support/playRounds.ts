@@ -19,7 +19,7 @@ function readBoard(preview: PreviewPage): Promise<{ boardId: string; labels: str
   return getBoard(preview).evaluateAll((boards) =>
     boards.map((board) => ({
       boardId: board.getAttribute('data-testid') ?? '',
-      labels: [...board.querySelectorAll('[role="button"]')].map(
+      labels: Array.from(board.querySelectorAll('[role="button"]')).map(
         (option) => option.ariaLabel ?? '',
       ),
     })),
