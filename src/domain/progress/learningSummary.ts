@@ -45,7 +45,7 @@ const skillHistorySchema = z.object({
   /** Epoch milliseconds. */
   lastPlayedTime: z.int(),
 });
-export type SkillHistory = z.infer<typeof skillHistorySchema>;
+type SkillHistory = z.infer<typeof skillHistorySchema>;
 
 /** A fold of a child's attempts whose size does not grow with their number. */
 export const learningSummarySchema = z.object({

@@ -7,7 +7,7 @@ const MIN_NOTABLE_MISS_COUNT = 3;
 const MIN_WEAK_MISS_COUNT = 6;
 const MIN_WEAK_MISS_RATE = 0.4;
 
-export interface Confusion {
+interface Confusion {
   consonant: string;
   count: number;
 }
