@@ -22,15 +22,18 @@ export function createValidatedStorage(
   raw: KeyValueStorage,
   unpreservedKeys: Set<string>,
 ): ValidatedStorage {
-  /** Saves parsing a value again when it is read and then replaced, as it is after every round. */
-  let lastReadable: { key: string; text: string } | null = null;
+  let lastWritten: { key: string; text: string } | null = null;
+
+  /** Every round reads the record that the previous round wrote, which was validated then. */
+  function parseValue<T>(key: string, text: string, schema: z.ZodType<T>): T | null {
+    const isValidated = key === lastWritten?.key && text === lastWritten.text;
+    return isValidated ? JSON.parse(text) : parseJson(text, schema);
+  }
 
   async function preserveIfUnreadable(key: string, schema: z.ZodType): Promise<void> {
     const text = await raw.getItem(key);
-    const isKnownReadable = key === lastReadable?.key && text === lastReadable.text;
-    if (text !== null && !isKnownReadable && parseJson(text, schema) === null) {
+    if (text !== null && parseValue(key, text, schema) === null)
       await preserveValue(raw, key, text);
-    }
     unpreservedKeys.delete(key);
   }
 
@@ -40,11 +43,8 @@ export function createValidatedStorage(
     async readValue(key, schema) {
       const text = await raw.getItem(key);
       if (text === null) return null;
-      const value = parseJson(text, schema);
-      if (value !== null) {
-        lastReadable = { key, text };
-        return value;
-      }
+      const value = parseValue(key, text, schema);
+      if (value !== null) return value;
       try {
         await preserveValue(raw, key, text);
       } catch (error) {
@@ -61,7 +61,9 @@ export function createValidatedStorage(
         throw new TypeError(`Invalid value for key "${key}": ${z.prettifyError(result.error)}`);
       }
       await preserveIfUnreadable(key, schema);
-      await raw.setItem(key, JSON.stringify(result.data));
+      const text = JSON.stringify(result.data);
+      await raw.setItem(key, text);
+      lastWritten = { key, text };
     },
 
     async removeValue(key, schema) {

@@ -16,8 +16,8 @@ import { expectValidStorage } from './storageChecks';
 const CHILD_ID = 'child-1';
 const STATION_ID = 'jungle';
 const STATION_ROUND_COUNT = 35;
-/** The tail rolls over into a chunk in the middle of the run. */
-const INITIAL_ATTEMPT_COUNT = 100;
+/** The tail rolls over into a chunk in the third round of the run. */
+const INITIAL_ATTEMPT_COUNT = 117;
 
 let initialDevice: Device;
 

@@ -26,8 +26,7 @@ const UPDATES: Record<string, Update> = {
     const imageUri = toFileUri(await device.media.importFile('file:///cache/photo.jpg'));
     const audioUri = toFileUri(await device.media.importFile('file:///cache/recording.m4a'));
     const item = buildRecordedItem('family-1', { imageUri, audioUri, segmentedAudioUri: null });
-    const { station, items } = buildRecordedStation();
-    await stores.stations.getState().saveStation({ station, items: [item, ...items.slice(1)] });
+    await stores.stations.getState().updateItems('family', (items) => [item, ...items.slice(1)]);
     await stores.stations.getState().deleteUnusedMedia();
   },
   'adding a child': ({ stores }) =>
