@@ -58,7 +58,7 @@ export function useDraft<Value extends Draft>(saved: Value, restored?: Value): D
     },
     async resetDraft(savedValue) {
       await storeDraft(savedValue, false);
-      await stations.getState().deleteUnusedMedia();
+      void stations.getState().deleteUnusedMedia();
     },
   };
 }

@@ -58,6 +58,10 @@ export function useItemEditor(
 
   return {
     ...draftState,
+    async updateDraft(update) {
+      // Input during a save would leave a stored draft of the item that was just saved.
+      if (!isRunning) await draftState.updateDraft(update);
+    },
     context,
     analysis: analyzeWord(draftState.draft.word, context.builtInWords),
     validation,

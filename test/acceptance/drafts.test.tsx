@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPlayableItems } from '@test/builders/items';
 import { pressControl } from '@test/support/renderApp';
@@ -131,6 +131,16 @@ describe('with full storage', () => {
       { word: WORD, segmentedAudioUri: expect.stringMatching(/^media:/) },
     ]);
   });
+});
+
+test('input during a save leaves no draft behind', async () => {
+  const services = await openFilledEditor();
+
+  fireEvent.press(screen.getByLabelText('שמירה ועוד מילה'));
+  await pressControl('מספר הצלילים 5');
+
+  expect(await getStoredItems(services)).toMatchObject([{ unitCount: 3 }]);
+  expect(await services.repository.getDrafts()).toEqual([]);
 });
 
 describe('leaving an editor', () => {

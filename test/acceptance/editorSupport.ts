@@ -9,7 +9,7 @@ import { createServicesWithStorage, typeText } from './adultSupport';
 
 export const STATION_TITLE = /^התחנה שלי,/;
 export const RECORD_WORD = /^הקלט.* המילה השלמה$/;
-export const STOP_RECORDING = /^סיום ההקלטה/;
+const STOP_RECORDING = /^סיום ההקלטה/;
 
 export type EditorServices = Awaited<ReturnType<typeof createServicesWithStorage>>;
 

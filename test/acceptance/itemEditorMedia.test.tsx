@@ -102,8 +102,13 @@ describe('permissions', () => {
 
 describe('the camera', () => {
   test('takes a photo that is resized before it is stored', async () => {
-    const photo = { uri: 'file:///cache/full.jpg', width: 4000, height: 3000, format: 'jpg' };
-    jest.spyOn(CameraView.prototype, 'takePictureAsync').mockResolvedValue(photo as never);
+    const photo = {
+      uri: 'file:///cache/full.jpg',
+      width: 4000,
+      height: 3000,
+      format: 'jpg' as const,
+    };
+    jest.spyOn(CameraView.prototype, 'takePictureAsync').mockResolvedValue(photo);
     const { photos, repository } = await openEditor();
 
     await startCamera();

@@ -6,6 +6,7 @@ import type { ItemDraft } from '@/domain/schemas/draft';
 import { MAX_ITEM_COUNT, type CustomStation } from '@/domain/schemas/station';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useItemEditor } from '@/hooks/useItemEditor';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { usePermission } from '@/hooks/usePermission';
 import { usePhotoInput } from '@/hooks/usePhotoInput';
@@ -32,6 +33,7 @@ interface Props {
 export function ItemForm(props: Props): ReactElement {
   const { customStation, itemId, restoredDraft, onAddAnother } = props;
   const navigation = useAppNavigation();
+  const isLargeText = useLargeText();
   const editor = useItemEditor(customStation, itemId, restoredDraft);
   const photoInput = usePhotoInput(editor);
   const microphone = usePermission('microphone');
@@ -52,6 +54,16 @@ export function ItemForm(props: Props): ReactElement {
     navigation.goBack();
   }
 
+  const saveAndAddButton = hasRoomForAnother && (
+    <Button
+      variant="secondary"
+      label={ITEM_STRINGS.saveAndAdd}
+      isDisabled={isSaveDisabled}
+      onPress={() => void editor.saveItem(onAddAnother)}
+    />
+  );
+
+  // With large text, a second button in the footer would leave no room above the keyboard.
   const footer = (
     <>
       <SaveProblemBanner
@@ -65,14 +77,7 @@ export function ItemForm(props: Props): ReactElement {
           isBusy={editor.isSaving}
           onPress={() => void editor.saveItem(closeEditor)}
         />
-        {hasRoomForAnother && (
-          <Button
-            variant="secondary"
-            label={ITEM_STRINGS.saveAndAdd}
-            isDisabled={isSaveDisabled}
-            onPress={() => void editor.saveItem(onAddAnother)}
-          />
-        )}
+        {!isLargeText && saveAndAddButton}
       </ButtonRow>
     </>
   );
@@ -89,6 +94,7 @@ export function ItemForm(props: Props): ReactElement {
       />
       <SoundsCard editor={editor} />
       {editor.analysis.kind !== 'invalid' && <RhymeCard editor={editor} />}
+      {isLargeText && saveAndAddButton}
       <UnsavedChangesDialog guard={guard} onDiscard={editor.discardDraft} />
     </AdultScreen>
   );

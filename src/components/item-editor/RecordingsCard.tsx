@@ -38,7 +38,9 @@ export function RecordingsCard(props: Props): ReactElement {
             isPlaybackHidden={isRecording}
             onStart={() => void startRecording(recording)}
           />
-          {recording.field === 'audioUri' && <MissingFieldError editor={editor} field="audioUri" />}
+          {recording.field === 'audioUri' && !isRecording && (
+            <MissingFieldError editor={editor} field="audioUri" />
+          )}
         </Fragment>
       ))}
     </Card>

@@ -86,6 +86,7 @@ export function WordCard({ editor }: { editor: ItemEditor }): ReactElement {
         value={draft.word}
         errorMessage={isErrorShown ? WORD_ERRORS[wordError] : null}
         autoFocus={draft.word === ''}
+        readOnly={editor.isSaving}
         autoCorrect={false}
         returnKeyType="done"
         style={styles.input}

@@ -28,7 +28,7 @@ export function DetailsCard({ editor }: { editor: StationEditor }): ReactElement
         >
           <Thumbnail uri={iconUri} size={76} />
           <View style={styles.badge}>
-            <Icon name="pencil" size={14} color={COLORS.white} />
+            <Icon name="swap-horizontal" size={16} color={COLORS.white} />
           </View>
         </Touchable>
         <View style={styles.field}>

@@ -42,7 +42,7 @@ export const ITEM_STRINGS = {
   openSettings: 'פתיחת הגדרות המכשיר',
 
   soundsTitle: 'צלילים',
-  unitCountHint: 'כל אות שנשמעת, עם התנועה שלה, היא צליל אחד. בשָׁלוֹם יש 3.',
+  unitCountHint: 'כל אות שנשמעת, עם התנועה שלה, היא צליל אחד. במילה שָׁלוֹם יש שלושה.',
   conflictingUnits: 'במילה של צליל אחד, הצליל הפותח הוא גם הצליל הסוגר.',
   otherSound: 'אחר',
   letters: 'האות',

@@ -1,5 +1,7 @@
 import { analyzeWord, isSameWord, type WordError } from './analyzeWord';
 import { getKnownItem, haveSameSounds, type EditorContext } from './itemDraft';
+import { stripPoints } from '../phonology/normalizeHebrew';
+import { groupBy, memoize } from '../rounds/collections';
 import type { ItemDraft } from '../schemas/draft';
 import { MAX_ITEM_COUNT, type Item } from '../schemas/station';
 import { cleanSingleLineText } from '../userText';
@@ -49,8 +51,13 @@ function createItem(draft: ItemDraft, word: string, builtInItem?: Item): Item | 
   return builtInItem ? { ...item, ...getLexiconFields(item, builtInItem) } : item;
 }
 
+// The word library looks up each visible tile, and normalizing every item each time is slow.
+const groupByLetters = memoize((items: Item[]) => groupBy(items, ({ word }) => stripPoints(word)));
+
 export function findItemWithWord(items: Item[], word: string): Item | undefined {
-  return items.find((item) => isSameWord(item.word, word));
+  return groupByLetters(items)
+    .get(stripPoints(word))
+    ?.find((item) => isSameWord(item.word, word));
 }
 
 /** A known word whose sounds the adult kept is saved in its pointed spelling. */

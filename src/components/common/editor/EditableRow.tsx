@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MediaUri } from '@/domain/schemas/mediaUri';
+import { useLargeText } from '@/hooks/useLargeText';
 import { COLORS } from '@/theme/colors';
 import { SPACING } from '@/theme/metrics';
 
@@ -26,6 +27,7 @@ interface Props {
 /** A row that opens an editor, with buttons that a screen reader reaches separately. */
 export function EditableRow(props: Props): ReactElement {
   const { imageUri, title, description, editLabel, deleteLabel, onEdit, onDelete } = props;
+  const isLargeText = useLargeText();
   return (
     <View style={styles.row}>
       <Touchable
@@ -38,7 +40,7 @@ export function EditableRow(props: Props): ReactElement {
           <AppText variant="pointed">{title}</AppText>
           <AppText variant="caption">{description}</AppText>
         </View>
-        <Icon name="pencil" size={18} color={COLORS.primary} />
+        {!isLargeText && <Icon name="create-outline" size={22} color={COLORS.primary} />}
       </Touchable>
       {props.children}
       <IconButton
