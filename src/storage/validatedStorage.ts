@@ -22,18 +22,23 @@ export function createValidatedStorage(
   raw: KeyValueStorage,
   unpreservedKeys: Set<string>,
 ): ValidatedStorage {
-  let lastWritten: { key: string; text: string } | null = null;
+  // Every round reads and replaces the record that the previous round wrote. This remembers that
+  // the text is valid, so that it is validated once.
+  let lastValid: { key: string; text: string } | null = null;
 
-  /** Every round reads the record that the previous round wrote, which was validated then. */
+  function isKnownValid(key: string, text: string): boolean {
+    return key === lastValid?.key && text === lastValid.text;
+  }
+
   function parseValue<T>(key: string, text: string, schema: z.ZodType<T>): T | null {
-    const isValidated = key === lastWritten?.key && text === lastWritten.text;
-    return isValidated ? JSON.parse(text) : parseJson(text, schema);
+    return isKnownValid(key, text) ? JSON.parse(text) : parseJson(text, schema);
   }
 
   async function preserveIfUnreadable(key: string, schema: z.ZodType): Promise<void> {
     const text = await raw.getItem(key);
-    if (text !== null && parseValue(key, text, schema) === null)
+    if (text !== null && !isKnownValid(key, text) && parseJson(text, schema) === null) {
       await preserveValue(raw, key, text);
+    }
     unpreservedKeys.delete(key);
   }
 
@@ -63,7 +68,7 @@ export function createValidatedStorage(
       await preserveIfUnreadable(key, schema);
       const text = JSON.stringify(result.data);
       await raw.setItem(key, text);
-      lastWritten = { key, text };
+      lastValid = { key, text };
     },
 
     async removeValue(key, schema) {

@@ -17,6 +17,7 @@ export function Picture({ uri, size, style, ...props }: Props): ReactElement {
       source={useImageSource(uri)}
       contentFit="contain"
       cachePolicy="memory"
+      loading="eager"
       accessibilityLabel=""
       aria-hidden
       style={[{ width: size, height: size }, style]}

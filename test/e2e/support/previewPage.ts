@@ -10,6 +10,9 @@ const TAP_DURATION_MS = 80;
 
 /** Drives the preview with real touch input, through the labels that a screen reader reads. */
 export class PreviewPage {
+  /** An idle time before each touch, in which the page finishes the driver's own queries. */
+  touchDelayMs = 0;
+
   private constructor(
     readonly page: Page,
     readonly session: CDPSession,
@@ -20,14 +23,20 @@ export class PreviewPage {
     // A string, because bundlers add helpers to a function that the page does not have.
     await page.addInitScript(`{
       window.playedUrls = [];
+      window.playbackRate = ${playbackRate};
       const { play } = HTMLMediaElement.prototype;
       HTMLMediaElement.prototype.play = function () {
         window.playedUrls.push(decodeURIComponent(this.src));
-        this.playbackRate = ${playbackRate};
+        this.playbackRate = window.playbackRate;
         return play.call(this);
       };
     }`);
     return new PreviewPage(page, await page.context().newCDPSession(page));
+  }
+
+  /** Applies to the clips that start from now on. */
+  async setPlaybackRate(playbackRate: number): Promise<void> {
+    await this.page.evaluate(`window.playbackRate = ${playbackRate}`);
   }
 
   /** Returns the asset id of each bundled clip played since `forgetClips`. */
@@ -59,6 +68,7 @@ export class PreviewPage {
     type: 'touchStart' | 'touchMove' | 'touchEnd',
     ...points: Point[]
   ): Promise<void> {
+    if (type === 'touchStart') await this.page.waitForTimeout(this.touchDelayMs);
     const touchPoints = points.map((point, id) => ({ ...point, id }));
     await this.session.send('Input.dispatchTouchEvent', { type, touchPoints });
   }
@@ -79,6 +89,7 @@ export class PreviewPage {
   /** Moves a finger from `from` to `to`, and leaves it down. */
   async moveFinger(from: Point, to: Point): Promise<void> {
     await this.sendTouch('touchStart', from);
+    await this.page.waitForTimeout(TAP_DURATION_MS);
     for (let step = 1; step <= DRAG_STEP_COUNT; step += 1) {
       const fraction = step / DRAG_STEP_COUNT;
       await this.sendTouch('touchMove', {
@@ -91,6 +102,13 @@ export class PreviewPage {
   async drag(from: Point, to: Point): Promise<void> {
     await this.moveFinger(from, to);
     await this.sendTouch('touchEnd');
+  }
+
+  /** The file has another name and type, as it may after a messaging app forwarded it. */
+  async pickFile(buttonLabel: string, buffer: Buffer): Promise<void> {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.tap(buttonLabel);
+    await (await fileChooser).setFiles({ name: 'DOC-0001.bin', mimeType: 'text/plain', buffer });
   }
 
   async holdGateButton(): Promise<void> {
