@@ -1,6 +1,7 @@
 import type { ChildHistory } from '@/domain/backup/childHistory';
 import { applyRecordChange, EMPTY_CHILD_RECORD } from '@/domain/progress/childRecord';
 import { getLevel } from '@/domain/progress/levels';
+import { getReviewWeights } from '@/domain/progress/reviewWeights';
 import { completeExercise, startRun } from '@/domain/progress/stationRun';
 import { createSeededRandom, shuffle } from '@/domain/random';
 import { applyMove, INITIAL_ROUND_STATE } from '@/domain/rounds/applyMove';
@@ -67,7 +68,8 @@ export function simulateHistory(
 
     for (const exerciseType of plan) {
       const level = getLevel(profile, record.summary, exerciseType);
-      const pass = buildRounds(content, exerciseType, { level, random }).map(
+      const reviewWeights = getReviewWeights(record.summary, exerciseType);
+      const pass = buildRounds(content, exerciseType, { level, random, reviewWeights }).map(
         (round, roundIndex): Attempt => {
           let state = INITIAL_ROUND_STATE;
           while (state.status === 'open')

@@ -14,12 +14,9 @@ async function downloadBackup(preview: PreviewPage): Promise<Buffer> {
   return readFile(await (await download).path());
 }
 
-/** The file has another name and type, as it may after a messaging app forwarded it. */
 async function pickBackup(preview: PreviewPage, buffer: Buffer): Promise<void> {
   await preview.tap('שחזור מגיבוי');
-  const fileChooser = preview.page.waitForEvent('filechooser');
-  await preview.tap('בחירת קובץ');
-  await (await fileChooser).setFiles({ name: 'DOC-0001.bin', mimeType: 'text/plain', buffer });
+  await preview.pickFile('בחירת קובץ', buffer);
 }
 
 test.beforeEach(async ({ page, preview }) => {

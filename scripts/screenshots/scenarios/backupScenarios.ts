@@ -1,0 +1,59 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { getMemberKey, SETTINGS_KEY } from '@/storage/keys';
+
+import { PROJECT_DIRECTORY } from '../../preview/expoCli';
+import { openAdultScreen, tapInOrder } from '../actions';
+import { writeStoredText } from '../previewStorage';
+import type { Scenario } from '../scenario';
+
+const BACKUP = 'גיבוי ושחזור';
+
+function readArchive(fileName: string): Promise<Buffer> {
+  return readFile(path.join(PROJECT_DIRECTORY, 'test/fixtures/v1', fileName));
+}
+
+export const BACKUP_SCENARIOS: Scenario[] = [
+  {
+    name: '50-backup',
+    sampleName: 'class',
+    async run(preview, capture) {
+      const backup = await readArchive('backup.zip');
+      await openAdultScreen(preview, BACKUP);
+      await capture('menu');
+      await preview.tap('יצירת גיבוי');
+      await capture('exporting', 0);
+      await preview.getControl('שיתוף הקובץ שוב').waitFor();
+      await capture('exported');
+      await tapInOrder(preview, 'שחזור מגיבוי');
+      await capture('restore');
+      await preview.pickFile('בחירת קובץ', backup.subarray(0, backup.length / 2));
+      await capture('refused');
+      await preview.pickFile('בחירת קובץ אחר', backup);
+      await capture('contents');
+      await tapInOrder(preview, 'שחזור');
+      await preview.getControl('סיום').waitFor();
+      await capture('restored');
+
+      await writeStoredText(preview, SETTINGS_KEY, '{');
+      await writeStoredText(preview, getMemberKey('profile', 'sample-child-9'), '{');
+      await preview.page.reload();
+      await openAdultScreen(preview, BACKUP);
+      await capture('unreadable-data');
+    },
+  },
+  {
+    name: '51-station-file',
+    sampleName: 'family',
+    async run(preview, capture) {
+      await openAdultScreen(preview, 'התחנות שלי', 'ייבוא תחנה');
+      await preview.pickFile('בחירת קובץ', await readArchive('station.zip'));
+      await capture('import');
+      await tapInOrder(preview, 'הוספת התחנה');
+      await capture('imported');
+      await tapInOrder(preview, 'סיום', /^המילים של הגן/, /^שיתוף/);
+      await capture('share');
+    },
+  },
+];
