@@ -12,6 +12,8 @@ export interface StationPalette {
   skyTop: string;
   /** Stop of the sky gradient at the horizon. */
   skyBottom: string;
+  /** Whether the status bar needs light icons over `skyTop`. */
+  hasDarkSky?: boolean;
 }
 
 const CUSTOM_PALETTE: StationPalette = {
@@ -127,6 +129,7 @@ const PALETTES_BY_SCENE_ID: Partial<Record<string, StationPalette>> = {
     text: '#352673',
     skyTop: '#6F68CC',
     skyBottom: '#F0CDEE',
+    hasDarkSky: true,
   },
   jobs_tools: {
     strong: '#94600A',

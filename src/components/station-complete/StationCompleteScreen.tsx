@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { css, type CSSAnimationProperties } from 'react-native-reanimated';
@@ -59,6 +60,7 @@ export function StationCompleteScreen({ route }: ScreenProps<'StationComplete'>)
 
   return (
     <View style={[styles.screen, screenStyle]}>
+      <StatusBar style="light" />
       <View
         style={[
           styles.rays,

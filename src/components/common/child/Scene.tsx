@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,7 +23,7 @@ interface Props {
 /** A station's full-screen scenery, behind `children`. */
 export function Scene({ sceneId, railY, children }: Props): ReactElement {
   const { width, height, scale } = useChildLayout();
-  const { skyTop, skyBottom } = getStationPalette(sceneId);
+  const { skyTop, skyBottom, hasDarkSky } = getStationPalette(sceneId);
   const distanceHeight = Math.max(width / DISTANCE_ASPECT_RATIO, Math.min(railY, 300 * scale));
   const distanceBox = {
     x: 0,
@@ -36,6 +37,7 @@ export function Scene({ sceneId, railY, children }: Props): ReactElement {
 
   return (
     <View style={styles.screen}>
+      {hasDarkSky && <StatusBar style="light" />}
       <LinearGradient colors={[skyTop, skyBottom]} style={{ height: railY }} />
       <View style={getBoxStyle(distanceBox)}>
         <Picture uri={getSceneLayerUri(sceneId, 'distance')} style={StyleSheet.absoluteFill} />
