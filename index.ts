@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
 import { App } from '@/App';
@@ -16,6 +17,9 @@ import { createExpoHaptics } from '@/services/system/expoHaptics';
 import { createExpoPermissions } from '@/services/system/expoPermissions';
 import { createAsyncStorageAdapter } from '@/storage/asyncStorageAdapter';
 import { createRepository } from '@/storage/createRepository';
+
+// App hides the splash screen once its data and fonts have loaded.
+void preventAutoHideAsync();
 
 const logger = createConsoleLogger();
 

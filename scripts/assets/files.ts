@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-export const PROJECT_ROOT = path.resolve(__dirname, '../..');
+const PROJECT_ROOT = path.resolve(__dirname, '../..');
 
 /** Resolves `projectPath`, a POSIX path relative to the project root, to an absolute path. */
 export function resolveProjectPath(projectPath: string): string {

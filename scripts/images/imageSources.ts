@@ -12,8 +12,7 @@ const NOTO_PREFIX = 'noto:';
 const HAND_ICON = 'backhand-index-pointing-up';
 const ARTWORK_GROUPS = ['interface', 'map', 'scenes'];
 
-export type Encoding =
-  { format: 'png' } | { format: 'webp'; quality: number; alphaQuality: number };
+type Encoding = { format: 'png' } | { format: 'webp'; quality: number; alphaQuality: number };
 
 const WORD_ENCODING: Encoding = { format: 'webp', quality: 72, alphaQuality: 60 };
 // Scene layers have wide gradients and translucent areas, which band at lower settings.

@@ -26,7 +26,7 @@ const flagsSchema = z.strictObject({
   alternateName: z.string().min(1).optional(),
 });
 
-export const lexiconEntrySchema = z.strictObject({
+const lexiconEntrySchema = z.strictObject({
   id: idSchema,
   word: pointedWordSchema,
   phonemes: wordPhonemesSchema,

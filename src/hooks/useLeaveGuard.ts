@@ -12,7 +12,7 @@ export interface LeaveGuard {
   allowLeave(): void;
 }
 
-/** Holds back the removal of the screen while `shouldAsk` is true. */
+/** Prevents the removal of the screen while `shouldAsk` is true. */
 export function useLeaveGuard(shouldAsk: boolean): LeaveGuard {
   const navigation = useAppNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);

@@ -8,7 +8,7 @@ import { cleanSingleLineText } from '@/domain/userText';
 
 import { useStoreValue } from './useStores';
 
-export type ProfileFields = Omit<ChildProfile, 'id' | 'lastStationId' | 'createdAt'>;
+type ProfileFields = Omit<ChildProfile, 'id' | 'lastStationId' | 'createdAt'>;
 
 export interface ProfileForm {
   /** The name is as typed. */

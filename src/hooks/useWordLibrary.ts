@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import { formatWriteError } from '@/data/strings/commonStrings';
 import { LIBRARY_STRINGS } from '@/data/strings/stationEditorStrings';
-import { getFileNames } from '@/domain/backup/stationMedia';
 import { findRhymeTag } from '@/domain/editor/rhymeTags';
 import { findItemWithWord } from '@/domain/editor/validateItem';
 import { MAX_ITEM_COUNT, type CustomStation, type Item } from '@/domain/schemas/station';
@@ -13,7 +12,7 @@ import { useServices, useStores } from './useStores';
 interface WordLibrary {
   errorMessage: string | null;
   isAdded(builtInItem: Item): boolean;
-  /** Adds the word, or removes it if it was added and has none of the adult's files. */
+  /** Adds the word, or undoes its addition. A word from an earlier visit is never removed. */
   toggleWord(builtInItem: Item): void;
 }
 
@@ -21,6 +20,7 @@ export function useWordLibrary({ station, items }: CustomStation): WordLibrary {
   const { createId, logger } = useServices();
   const { stations, toast } = useStores();
   const playClip = useClipPlayback();
+  const [initialItems] = useState(items);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   function saveItems(update: (items: Item[]) => Item[]): void {
@@ -44,8 +44,8 @@ export function useWordLibrary({ station, items }: CustomStation): WordLibrary {
     if (!addedItem) {
       saveItems((current) => appendItem(current, builtInItem));
       void playClip(builtInItem.audioUri, builtInItem.word);
-    } else if (getFileNames([addedItem]).length > 0) {
-      toast.getState().showToast(LIBRARY_STRINGS.ownItem);
+    } else if (initialItems.some(({ id }) => id === addedItem.id)) {
+      toast.getState().showToast(LIBRARY_STRINGS.alreadyAdded);
     } else {
       saveItems((current) => current.filter(({ id }) => id !== addedItem.id));
     }

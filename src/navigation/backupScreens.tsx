@@ -5,15 +5,6 @@ import { BACKUP_STRINGS } from '@/data/strings/backupStrings';
 
 import { Stack } from './routes';
 
-declare global {
-  namespace ReactNavigation {
-    interface RootParamList {
-      /** Reached only from `Backup`. */
-      Restore: undefined;
-    }
-  }
-}
-
 export const backupScreens = (
   <>
     <Stack.Screen

@@ -33,6 +33,7 @@ declare global {
       WordLibrary: { stationId: string };
 
       Backup: undefined;
+      Restore: undefined;
       StationImport: undefined;
       StationShare: { stationId: string };
     }

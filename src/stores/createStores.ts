@@ -47,6 +47,6 @@ export async function loadStores(stores: Stores): Promise<void> {
 export async function startStores(services: Services, stores: Stores): Promise<void> {
   await services.repository.open();
   await loadStores(stores);
-  // The sweep ends long before an adult can pass the gate and create a file.
+  // Not awaited: it ends long before an adult can pass the gate and create a file.
   void stores.stations.getState().deleteUnusedMedia();
 }

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { MAX_NOTICE_COUNT, type Notice } from '@/domain/schemas/notice';
 import type { Services } from '@/services/services';
 
-export interface NoticesState {
+interface NoticesState {
   notices: Notice[];
   loadNotices(): Promise<void>;
   /** Ignores a notice that is already listed. */

@@ -18,7 +18,7 @@ interface PendingChange {
   change: RecordChange;
 }
 
-export interface RecordsState {
+interface RecordsState {
   /** Holds only the records that were loaded. */
   recordByChild: Record<string, ChildRecord>;
   /** Returns the cached record, or reads it. */

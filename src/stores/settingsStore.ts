@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/schemas/settings';
 import type { Services } from '@/services/services';
 
-export interface SettingsState {
+interface SettingsState {
   settings: Settings;
   loadSettings(): Promise<void>;
   /** Applies `change` at once. When the write fails, restores the stored settings and rejects. */

@@ -15,7 +15,7 @@ export type SpeechResult =
   /** The clip that says `text` is missing or corrupt. */
   | { status: 'failed'; text: string };
 
-export interface SpeechState {
+interface SpeechState {
   isSpeaking: boolean;
   highlightId: string | null;
   litWagonCount: number;

@@ -14,7 +14,7 @@ import { createSerialQueue } from '@/storage/serialQueue';
 
 import type { RecordsStore } from './recordsStore';
 
-export interface StationsState {
+interface StationsState {
   customStations: CustomStation[];
   loadStations(): Promise<void>;
   saveStation(customStation: CustomStation): Promise<void>;

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export interface ToastState {
+interface ToastState {
   message: string | null;
   showToast(message: string): void;
   hideToast(): void;

@@ -10,7 +10,7 @@ import {
 import { buildPlayableItems, CUSTOM_STATION_ID } from './items';
 
 /** Returns a custom station. */
-export function buildStation(overrides: Partial<Station> = {}): Station {
+function buildStation(overrides: Partial<Station> = {}): Station {
   return {
     id: CUSTOM_STATION_ID,
     title: 'התחנה שלי',

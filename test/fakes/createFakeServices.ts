@@ -1,3 +1,4 @@
+import { createSeededRandom } from '@/domain/random';
 import type { Services } from '@/services/services';
 
 import { createFakeAudioOutput, type FakeAudioOutput } from './fakeAudioOutput';
@@ -16,7 +17,6 @@ import {
   type FakePermissions,
 } from './fakeSystem';
 import { createInMemoryRepository } from './inMemoryRepository';
-import { createSeededRandom } from './seededRandom';
 
 const DEFAULT_SEED = 1;
 const START_TIME = '2027-01-10T09:00:00.000Z';

@@ -5,7 +5,7 @@ import type {
   PlaybackOutcome,
 } from '@/services/audio/audioOutput';
 
-export const FAKE_CLIP_DURATION_MS = 100;
+const FAKE_CLIP_DURATION_MS = 100;
 
 type SourcePredicate = (source: PlayableSource) => boolean;
 

@@ -11,7 +11,7 @@ interface ExportedFile {
   html: string | null;
 }
 
-export interface SharedFile extends ExportedFile {
+interface SharedFile extends ExportedFile {
   mimeType: string;
 }
 

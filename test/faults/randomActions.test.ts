@@ -1,5 +1,5 @@
+import { createSeededRandom } from '@/domain/random';
 import { WRITE_RETRY_DELAY_MS } from '@/stores/recordsStore';
-import { createSeededRandom } from '@test/fakes/seededRandom';
 
 import { openDevice } from './device';
 import { runRandomAction, type Simulation } from './randomActions';

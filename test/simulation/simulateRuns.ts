@@ -1,4 +1,3 @@
-import { BUILT_IN_STATIONS, getBuiltInContent } from '@/data/builtInStations';
 import { addAttempt, EMPTY_SUMMARY, type LearningSummary } from '@/domain/progress/learningSummary';
 import { getLevel } from '@/domain/progress/levels';
 import { getReviewWeights } from '@/domain/progress/reviewWeights';
@@ -12,10 +11,11 @@ import { EXERCISE_TYPES, type ExerciseType } from '@/domain/schemas/exercise';
 import type { Group } from '@/domain/schemas/profile';
 import type { StationContent } from '@/domain/schemas/station';
 import { buildAttempt } from '@test/builders/attempts';
+import { getAllBuiltInContents } from '@test/builders/stations';
 
 import type { SimulatedChild } from './simulatedChildren';
 
-export const BUILT_IN_CONTENTS = BUILT_IN_STATIONS.flatMap(({ id }) => getBuiltInContent(id) ?? []);
+export const BUILT_IN_CONTENTS = getAllBuiltInContents();
 
 export interface Simulation {
   child: SimulatedChild;

@@ -90,7 +90,7 @@ export function forgetClips(services: FakeServices): void {
 }
 
 /** Waits for a scored round's question. Returns null at the closing screen. */
-export async function waitForRound(services: FakeServices): Promise<OpenRound | null> {
+async function waitForRound(services: FakeServices): Promise<OpenRound | null> {
   for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount += 1) {
     const clips = getPlayedClips(services.audio.voice);
     if (clips.some((clip) => /^prompts\/(station|practice)_done/.test(clip))) return null;

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getStationIconUri } from '@/data/stationArt';
 import {
   BACKUP_STRINGS,
   formatChildCount,
   formatCreationTime,
-  formatStationCount,
   formatStationPreview,
   IMPORT_STRINGS,
 } from '@/data/strings/backupStrings';
+import { formatStationCount } from '@/data/strings/commonStrings';
 import type { ArchivePreview, StationPreview } from '@/domain/backup/archivePreview';
-import { toAssetUri } from '@/domain/schemas/mediaUri';
 import { COLORS, TONES } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
@@ -29,7 +29,7 @@ function StationRow({ stationPreview }: { stationPreview: StationPreview }): Rea
     <Row
       title={title}
       description={formatStationPreview(stationPreview)}
-      leading={<Picture uri={toAssetUri(`words/${iconId}`)} size={PICTURE_SIZE} />}
+      leading={<Picture uri={getStationIconUri(iconId)} size={PICTURE_SIZE} />}
     />
   );
 }

@@ -1,6 +1,7 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { COLORS } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
@@ -21,10 +22,7 @@ interface Props {
 
 export function ImportOutcome({ kind, title, message, note }: Props): ReactElement {
   const { icon, color, fill } = KINDS[kind];
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-  }, [title, message]);
+  useAnnouncement(`${title}. ${message}`);
 
   return (
     <View style={styles.container}>

@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getStationIconUri } from '@/data/stationArt';
 import { BACKUP_STRINGS, formatItemCount } from '@/data/strings/backupStrings';
-import { toAssetUri } from '@/domain/schemas/mediaUri';
 import type { CustomStation } from '@/domain/schemas/station';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
+import { useCustomStation } from '@/hooks/useCustomStation';
 import { useStationTransfer } from '@/hooks/useStationTransfer';
-import { useStoreValue } from '@/hooks/useStores';
 import { COLORS } from '@/theme/colors';
 import { SPACING } from '@/theme/metrics';
 
 import { ShareControls } from './ShareControls';
 import { AdultScreen } from '../common/adult/AdultScreen';
 import { Card } from '../common/adult/Card';
-import { EmptyState } from '../common/adult/StatusViews';
 import { AppText } from '../common/AppText';
+import { MissingStation } from '../common/editor/MissingStation';
 import { Picture } from '../common/Picture';
 
 function StationShare({ customStation }: { customStation: CustomStation }): ReactElement {
@@ -24,7 +24,7 @@ function StationShare({ customStation }: { customStation: CustomStation }): Reac
     <AdultScreen>
       <Card>
         <View style={styles.header}>
-          <Picture uri={toAssetUri(`words/${station.iconId}`)} size={64} />
+          <Picture uri={getStationIconUri(station.iconId)} size={64} />
           <View style={styles.text}>
             <AppText variant="title" role="heading">
               {station.title}
@@ -50,18 +50,8 @@ function StationShare({ customStation }: { customStation: CustomStation }): Reac
 }
 
 export function StationShareScreen({ route }: ScreenProps<'StationShare'>): ReactElement {
-  const customStation = useStoreValue('stations', (state) =>
-    state.customStations.find(({ station }) => station.id === route.params.stationId),
-  );
-  if (customStation) return <StationShare customStation={customStation} />;
-  return (
-    <AdultScreen>
-      <EmptyState
-        title={BACKUP_STRINGS.stationMissingTitle}
-        message={BACKUP_STRINGS.stationMissingMessage}
-      />
-    </AdultScreen>
-  );
+  const customStation = useCustomStation(route.params.stationId);
+  return customStation ? <StationShare customStation={customStation} /> : <MissingStation />;
 }
 
 const styles = StyleSheet.create({

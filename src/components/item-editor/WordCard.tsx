@@ -14,6 +14,7 @@ import {
   listFillableFields,
 } from '@/domain/editor/itemDraft';
 import type { Item } from '@/domain/schemas/station';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ItemEditor } from '@/hooks/useItemEditor';
 import { COLORS } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
@@ -75,6 +76,7 @@ export function WordCard({ editor }: { editor: ItemEditor }): ReactElement {
   const { wordError } = editor.validation;
   const isErrorShown = wordError !== null && (isSubmitted || wordError !== 'empty');
   const summary = wordError ? null : formatSoundsSummary(analysis.word, draft);
+  useAnnouncement(summary);
   const setWord = (text: string): void =>
     void updateDraft((current) => changeWord(current, text, context));
 
@@ -93,7 +95,7 @@ export function WordCard({ editor }: { editor: ItemEditor }): ReactElement {
         onChangeText={setWord}
       />
       {summary ? (
-        <AppText variant="pointed" color={COLORS.success} aria-live="polite" style={styles.summary}>
+        <AppText variant="pointed" color={COLORS.success} style={styles.summary}>
           {summary}
         </AppText>
       ) : null}

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { BACKUP_STRINGS } from '@/data/strings/backupStrings';
-import { formatStationCount, STATION_STRINGS } from '@/data/strings/stationEditorStrings';
+import { formatStationCount } from '@/data/strings/commonStrings';
+import { STATION_STRINGS } from '@/data/strings/stationEditorStrings';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useStoredDrafts } from '@/hooks/useStoredDrafts';
 import { useStoreValue } from '@/hooks/useStores';

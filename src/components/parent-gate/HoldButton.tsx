@@ -35,13 +35,13 @@ export function HoldButton({ isUnlocked, onUnlock }: Props): ReactElement {
   return (
     <Touchable
       accessibilityLabel={isUnlocked ? label : GATE_STRINGS.hold}
-      aria-live="polite"
       disabled={isUnlocked}
       onPressIn={() => setHeld(true)}
       onPressOut={() => setHeld(false)}
       // A screen reader cannot hold a control, so its double tap starts the same wait.
-      accessibilityActions={[{ name: 'activate' }]}
+      accessibilityActions={[{ name: 'activate', label: GATE_STRINGS.hold }]}
       onAccessibilityAction={() => setHeld(true)}
+      onAccessibilityTap={() => setHeld(true)}
       style={[styles.button, isUnlocked && styles.unlocked]}
     >
       {!isUnlocked && (

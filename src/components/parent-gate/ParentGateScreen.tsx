@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { createPromptCue } from '@/data/scripts/cues';
 import { formatSumQuestion, GATE_STRINGS } from '@/data/strings/gateStrings';
 import { createGateSum, GATE_ANSWER_LENGTH } from '@/domain/gateSum';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useScreenSpeech } from '@/hooks/useScreenSpeech';
 import { useServices } from '@/hooks/useStores';
@@ -25,6 +26,8 @@ export function ParentGateScreen({ route }: ScreenProps<'ParentGate'>): ReactEle
   const [isUnlocked, setUnlocked] = useState(false);
   const [typedDigits, setTypedDigits] = useState('');
   const [wasWrong, setWasWrong] = useState(false);
+  const statusMessage = wasWrong ? GATE_STRINGS.wrongAnswer : null;
+  useAnnouncement(isUnlocked ? GATE_STRINGS.unlocked : statusMessage);
   useScreenSpeech([createPromptCue('gate_adult')]);
 
   function addDigit(digit: string): void {
@@ -57,12 +60,8 @@ export function ParentGateScreen({ route }: ScreenProps<'ParentGate'>): ReactEle
           >
             {`${LEFT_TO_RIGHT_MARK}${firstTerm} + ${secondTerm} = ${typedDigits.padEnd(GATE_ANSWER_LENGTH, '_')}`}
           </AppText>
-          <AppText
-            isCentered
-            aria-live="polite"
-            color={wasWrong ? COLORS.danger : COLORS.secondaryText}
-          >
-            {wasWrong ? GATE_STRINGS.wrongAnswer : GATE_STRINGS.instruction}
+          <AppText isCentered color={wasWrong ? COLORS.danger : COLORS.secondaryText}>
+            {statusMessage ?? GATE_STRINGS.instruction}
           </AppText>
           <HoldButton isUnlocked={isUnlocked} onUnlock={() => setUnlocked(true)} />
         </Card>

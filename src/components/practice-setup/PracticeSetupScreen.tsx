@@ -66,7 +66,7 @@ function PracticeForm({ profile, onSelectChild }: PracticeFormProps): ReactEleme
 
   const footer = (
     <>
-      <AppText variant="caption" isCentered numberOfLines={2} aria-live="polite">
+      <AppText variant="caption" isCentered numberOfLines={2}>
         {formatPlan(profile.name, plan)}
       </AppText>
       <Button label={PRACTICE_STRINGS.start} onPress={() => startPractice(plan)} />

@@ -24,6 +24,6 @@ export function RailMapScreen(): ReactElement | null {
   }, [isFocused, profile, navigation]);
 
   if (!profile) return null;
-  // The key parks the locomotive anew when the child, the line or the orientation changes.
+  // The key resets the scroll and the locomotive when the child, the line or the orientation changes.
   return <RailMap key={`${profile.id}:${customStationCount}:${width}`} profile={profile} />;
 }

@@ -15,7 +15,10 @@ import { AppText } from '../common/AppText';
 
 /** The slider counts whole steps, since the native sliders report single-precision values. */
 const STEP_COUNT = 10;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const ADJUST_ACTIONS = [
+  { name: 'increment', label: SETTINGS_STRINGS.louder },
+  { name: 'decrement', label: SETTINGS_STRINGS.quieter },
+];
 
 interface Props {
   /** From 0 to 1. */
@@ -57,7 +60,7 @@ export function VolumeControl({ volume, onChange }: Props): ReactElement {
       <View style={styles.controls}>
         <View
           accessible
-          role="slider"
+          accessibilityRole="adjustable"
           aria-label={SETTINGS_STRINGS.volume}
           aria-valuetext={formatVolume(volume)}
           accessibilityActions={ADJUST_ACTIONS}

@@ -1,6 +1,6 @@
 import type { Settings } from '@/domain/schemas/settings';
 
-import { formatCount } from './commonStrings';
+import { formatStationCount } from './commonStrings';
 import { formatVolume } from './settingsStrings';
 
 export const ADULT_HOME_STRINGS = {
@@ -43,7 +43,7 @@ export function describeProfiles(names: string[]): string {
 export function describeStations(stationCount: number): string {
   return stationCount === 0
     ? 'בנו תחנה עם מילים, תמונות וקול משלכם'
-    : `${formatCount(stationCount, 'תחנה אחת', 'תחנות')} עם המילים שלכם`;
+    : `${formatStationCount(stationCount)} עם המילים שלכם`;
 }
 
 export function describeSettings({ voiceVolume, music, hint }: Settings): string {

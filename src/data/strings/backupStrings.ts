@@ -14,7 +14,7 @@ import type { StoredValueName } from '@/domain/backup/storedValueName';
 import { MAX_ITEM_COUNT } from '@/domain/schemas/station';
 import { isStorageFullError } from '@/domain/storageWriteError';
 
-import { formatCount } from './commonStrings';
+import { formatCount, formatStationCount } from './commonStrings';
 
 export const BACKUP_STRINGS = {
   backupTitle: 'גיבוי ושחזור',
@@ -55,8 +55,6 @@ export const BACKUP_STRINGS = {
     'פותחים את צלילי ונכנסים לאזור המבוגרים.',
     'בוחרים „התחנות שלי” ואז „ייבוא תחנה”.',
   ],
-  stationMissingTitle: 'התחנה לא נמצאה',
-  stationMissingMessage: 'ייתכן שהיא נמחקה. חזרו לרשימת התחנות ובחרו תחנה אחרת.',
 
   unreadableTitle: 'נתונים שלא הצלחנו לקרוא',
   unreadableMessage:
@@ -148,10 +146,6 @@ export function formatStationFileName(title: string): string {
 
 export function formatChildCount(childCount: number): string {
   return childCount === 0 ? 'אין ילדים' : formatCount(childCount, 'פרופיל אחד', 'ילדים');
-}
-
-export function formatStationCount(stationCount: number): string {
-  return formatCount(stationCount, 'תחנה אחת', 'תחנות');
 }
 
 export function formatContents(childCount: number, stationCount: number): string {

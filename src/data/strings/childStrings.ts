@@ -7,6 +7,7 @@ export const CHILD_STRINGS = {
   needsWords: 'הוסיפו עוד מילים',
   backToMap: 'חזרה למפה',
   go: 'יוצאים לדרך',
+  speakWord: 'השמעת המילה',
   replay: 'השמעה חוזרת',
   replayMuted: 'השמעה חוזרת, הקול מושתק',
   skipExample: 'דילוג על ההדגמה',

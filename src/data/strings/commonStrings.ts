@@ -38,6 +38,10 @@ export function formatCount(count: number, singular: string, plural: string): st
   return count === 1 ? singular : `${count} ${plural}`;
 }
 
+export function formatStationCount(stationCount: number): string {
+  return formatCount(stationCount, 'תחנה אחת', 'תחנות');
+}
+
 export function formatStarCount(starCount: number): string {
   return starCount === 0 ? 'אין עדיין כוכבים' : formatCount(starCount, 'כוכב אחד', 'כוכבים');
 }

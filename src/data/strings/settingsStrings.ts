@@ -4,6 +4,8 @@ export const SETTINGS_STRINGS = {
   gameSection: 'משחק ותצוגה',
   volume: 'עוצמת הקול',
   volumeDescription: 'המילים, ההוראות והאפקטים',
+  louder: 'הגברה',
+  quieter: 'החלשה',
   playSample: 'השמעת דוגמה',
   muted: 'הקול מושתק, ולכן הילדים לא ישמעו את המילים ואת ההוראות.',
   music: 'מוזיקת רקע',

@@ -11,6 +11,8 @@ export const STATION_STRINGS = {
   emptyMessage:
     'בוחרים מילים מוכנות, או מצלמים ומקליטים מילים משלכם. ארבע מילים מספיקות כדי להתחיל לשחק.',
 
+  missingTitle: 'התחנה לא נמצאה',
+  missingMessage: 'ייתכן שהיא נמחקה. חזרו לרשימת התחנות ובחרו תחנה אחרת.',
   newTitle: 'תחנה חדשה',
   editTitle: 'עריכת תחנה',
   titleLabel: 'שם התחנה',
@@ -58,7 +60,7 @@ export const LIBRARY_STRINGS = {
   noResultsMessage: 'נסו כתיב אחר, או רק את תחילת המילה.',
   searchAllTopics: 'חיפוש בכל הנושאים',
   done: 'סיום',
-  ownItem: 'למילה הזאת יש תמונה או הקלטה שלכם. אפשר למחוק אותה במסך התחנה.',
+  alreadyAdded: 'המילה כבר בתחנה. אפשר לערוך או למחוק אותה במסך התחנה.',
 } as const;
 
 export const PLAYBACK_STRINGS = {
@@ -80,10 +82,6 @@ export const SHORTFALL_MESSAGES: Record<Shortfall, string> = {
   closingPairs: 'דרושים שני זוגות של מילים עם אותו צליל סוגר',
   deletionTasks: 'דרושות חידות השמטה, שיש רק בתחנות המובנות',
 };
-
-export function formatStationCount(stationCount: number): string {
-  return formatCount(stationCount, 'תחנה אחת', 'תחנות');
-}
 
 function formatMissingItems(missingCount: number): string {
   return missingCount === 1 ? 'חסרה מילה אחת' : `חסרות ${missingCount} מילים`;

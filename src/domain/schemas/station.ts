@@ -25,7 +25,7 @@ export type Station = z.infer<typeof stationSchema>;
 /** A consonant with an optional vowel and no stress mark, such as `sha` or `m`. */
 export const unitSchema = z.string().regex(/^(ts|sh|zh|ch|[bvgdhzxtyklmnspfrj?])[aeiou]?$/);
 
-export const itemFlagsSchema = z.object({
+const itemFlagsSchema = z.object({
   hasVariableStress: z.literal(true).optional(),
   alternatePhonemes: z.string().max(60).optional(),
   alternateName: z.string().max(MAX_WORD_LENGTH).optional(),

@@ -5,7 +5,7 @@ import { idSchema, timestampSchema } from './primitives';
 
 export const MAX_STAR_COUNT = 3;
 
-export const scoreSchema = z.object({ roundCount: z.int().min(0), firstTryCount: z.int().min(0) });
+const scoreSchema = z.object({ roundCount: z.int().min(0), firstTryCount: z.int().min(0) });
 export type Score = z.infer<typeof scoreSchema>;
 
 export const stationProgressSchema = z.object({

@@ -72,6 +72,15 @@ export function createExpoAudioChannel(logger: Logger): ExpoAudioChannel {
     return connection.player;
   }
 
+  /** iOS refuses to play during a phone call. The clip is intact, so its timeout ends it. */
+  function requestPlayback(player: AudioPlayer): void {
+    try {
+      player.play();
+    } catch (error) {
+      logger.logError('The system refused to start playback', error);
+    }
+  }
+
   /** Returns null when the player rejects `source`. */
   function startPlayback(source: PlayableSource, isLooping: boolean): AudioPlayer | null {
     endPlayback('stopped');
@@ -80,7 +89,7 @@ export function createExpoAudioChannel(logger: Logger): ExpoAudioChannel {
       player.replace(source);
       player.loop = isLooping;
       player.volume = volume;
-      player.play();
+      requestPlayback(player);
       isStarted = true;
       return player;
     } catch (error) {

@@ -15,7 +15,7 @@ const EFFECT_VOLUME_RATIO = 0.7;
 const MUSIC_VOLUME = 0.35;
 const DUCKED_MUSIC_VOLUME = 0.07;
 
-export interface Mix {
+interface Mix {
   settings: Settings;
   isSpeaking: boolean;
   /** False on adult screens and while the app is in the background. */

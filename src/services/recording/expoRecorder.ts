@@ -72,7 +72,7 @@ async function stopAndValidate(recording: Recording): Promise<string> {
 }
 
 export function createExpoRecorder(logger: Logger): Recorder {
-  // A promise, so that a `stop` that overtakes `start` still closes the microphone.
+  // A promise, so that calling `stop` before `start` resolves still closes the microphone.
   let activeRecording: Promise<Recording> | null = null;
 
   async function releaseRecording({ recorder }: Recording): Promise<void> {

@@ -5,7 +5,7 @@ import type { AppLifecycle } from '../services';
 export function createAppStateLifecycle(): AppLifecycle {
   return {
     addActiveListener(listener) {
-      // iOS passes through `inactive` on its way to `background`; the listener hears one change.
+      // iOS passes through `inactive` on its way to `background`; `listener` is called once.
       let wasActive: boolean | null = null;
       const subscription = AppState.addEventListener('change', (state) => {
         const isActive = state === 'active';

@@ -16,7 +16,7 @@ import type { ChildProfile } from '@/domain/schemas/profile';
 import type { Score, StationProgress } from '@/domain/schemas/stationProgress';
 import type { Services } from '@/services/services';
 
-import type { RoundSource } from './roundSource';
+import type { SessionSource } from './sessionSource';
 import type { RecordsStore } from '../recordsStore';
 
 export interface Exercise {
@@ -30,7 +30,7 @@ export interface Exercise {
 /** Builds one child's exercises and records the results. It has no timing, speech or display. */
 export interface PlaySession {
   childId: string;
-  source: RoundSource;
+  source: SessionSource;
   /** Returns null when the run is complete. */
   buildNextExercise(): Exercise | null;
   recordExampleSeen(exercise: Exercise): void;
@@ -45,7 +45,7 @@ export function createPlaySession(
   { createId, getNow, random }: Services,
   records: RecordsStore,
   profile: ChildProfile,
-  source: RoundSource,
+  source: SessionSource,
 ): PlaySession {
   const childId = profile.id;
   const { stationId, plan } = source;

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { COLORS } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
@@ -23,6 +24,7 @@ interface Props {
 
 export function Banner({ kind, message, children }: Props): ReactElement {
   const { icon, color, fill } = KINDS[kind];
+  useAnnouncement(kind === 'info' ? null : message);
   return (
     <View style={[styles.banner, { backgroundColor: fill }]}>
       <Icon name={icon} size={20} color={color} />
@@ -31,7 +33,6 @@ export function Banner({ kind, message, children }: Props): ReactElement {
           variant="caption"
           color={COLORS.text}
           role={kind === 'error' ? 'alert' : undefined}
-          aria-live="polite"
         >
           {message}
         </AppText>

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { COLORS } from '@/theme/colors';
 import { RADIUS, SPACING, TOUCH_TARGET } from '@/theme/metrics';
 import { FONTS } from '@/theme/typography';
@@ -15,8 +16,9 @@ interface Props extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
   return (
-    <AppText variant="caption" color={COLORS.danger} role="alert" aria-live="polite">
+    <AppText variant="caption" color={COLORS.danger} role="alert">
       {message}
     </AppText>
   );

@@ -1,7 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useStoreValue } from '@/hooks/useStores';
 import { COLORS } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
@@ -17,10 +18,10 @@ export function Toast(): ReactElement | null {
   const message = useStoreValue('toast', (state) => state.message);
   const hideToast = useStoreValue('toast', (state) => state.hideToast);
   const insets = useSafeAreaInsets();
+  useAnnouncement(message);
 
   useEffect(() => {
     if (message === null) return;
-    AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(
       hideToast,
       MIN_DURATION_MS + message.length * DURATION_PER_CHARACTER_MS,

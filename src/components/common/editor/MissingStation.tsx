@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { BACKUP_STRINGS } from '@/data/strings/backupStrings';
+import { STATION_STRINGS } from '@/data/strings/stationEditorStrings';
 
 import { AdultScreen } from '../adult/AdultScreen';
 import { EmptyState } from '../adult/StatusViews';
@@ -8,10 +8,7 @@ import { EmptyState } from '../adult/StatusViews';
 export function MissingStation(): ReactElement {
   return (
     <AdultScreen>
-      <EmptyState
-        title={BACKUP_STRINGS.stationMissingTitle}
-        message={BACKUP_STRINGS.stationMissingMessage}
-      />
+      <EmptyState title={STATION_STRINGS.missingTitle} message={STATION_STRINGS.missingMessage} />
     </AdultScreen>
   );
 }

@@ -62,12 +62,13 @@ export function DraggableCard(props: Props): ReactElement {
           aria-label={joinLabel(item.word, isGlowing && CHILD_STRINGS.correctAnswer)}
           aria-disabled={!isEnabled}
           accessibilityActions={[
-            { name: 'activate' },
+            { name: 'activate', label: CHILD_STRINGS.speakWord },
             ...targets.map(({ id, label }) => ({
               name: `drop:${id}`,
               label: formatMoveAction(label),
             })),
           ]}
+          onAccessibilityTap={onTouch}
           onAccessibilityAction={({ nativeEvent: { actionName } }) =>
             actionName === 'activate' ? onTouch() : dropOnTarget(actionName.slice('drop:'.length))
           }

@@ -5,7 +5,7 @@ import { MAX_COUNT_ANSWER } from '@/domain/schemas/exercise';
 import type { Box, Point } from '../../common/placement';
 
 export const COUNT_ANSWERS = Array.from({ length: MAX_COUNT_ANSWER }, (_, index) => index + 1);
-export const BASKET_ASPECT_RATIO = 200 / 170;
+const BASKET_ASPECT_RATIO = 200 / 170;
 
 /** Sizes on a typical phone, in points. */
 const GAP = 16;

@@ -143,6 +143,19 @@ test('resolves as failed when the player throws', async () => {
   await expect(output.voice.play(MISSING_FILE, TIMEOUT_MS)).resolves.toBe('failed');
 });
 
+test('a clip that the system refuses to play is not reported as corrupt', async () => {
+  void output.voice.play(FIRST_CLIP, TIMEOUT_MS);
+  getPlayer().play.mockImplementationOnce(() => {
+    throw new Error('Session activation failed');
+  });
+
+  const outcome = output.voice.play(FIRST_CLIP, TIMEOUT_MS);
+  getPlayer().currentStatus = { ...PLAYING, playing: false, currentTime: 0 };
+  jest.advanceTimersByTime(TIMEOUT_MS);
+
+  await expect(outcome).resolves.toBe('finished');
+});
+
 test.each([
   ['never loaded', LOADING, 'failed'],
   ['never finished', PLAYING, 'finished'],

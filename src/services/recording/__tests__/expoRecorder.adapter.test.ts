@@ -119,7 +119,7 @@ test('stop resolves when no final status arrives', async () => {
   await expect(stopRecording()).resolves.toBe(RECORDING_URI);
 });
 
-test('a stop that overtakes start still releases the recorder', async () => {
+test('a stop before start resolves still releases the recorder', async () => {
   void recorder.start(jest.fn());
   await stopRecording();
 

@@ -11,7 +11,7 @@ import type { StationContent } from '@/domain/schemas/station';
 import { getAllContents } from '../stationsStore';
 
 /** Where the rounds of a session come from: one station, or focused practice. */
-export interface RoundSource {
+export interface SessionSource {
   stationId: string;
   sceneId: string;
   plan: ExerciseType[];
@@ -20,7 +20,7 @@ export interface RoundSource {
   getExampleContents(): StationContent[];
 }
 
-export function createStationSource(content: StationContent): RoundSource {
+export function createStationSessionSource(content: StationContent): SessionSource {
   return {
     stationId: content.station.id,
     sceneId: getSceneId(content.station),
@@ -30,7 +30,10 @@ export function createStationSource(content: StationContent): RoundSource {
   };
 }
 
-export function createPracticeSource(contents: StationContent[], plan: PracticePlan): RoundSource {
+export function createPracticeSessionSource(
+  contents: StationContent[],
+  plan: PracticePlan,
+): SessionSource {
   return {
     stationId: PRACTICE_STATION_ID,
     sceneId: GENERIC_SCENE_ID,
