@@ -44,6 +44,7 @@ export function ProfilePickerScreen(): ReactElement {
   const gridMargin = Math.max(SPACING.lg * scale, (meadowHeight - insets.bottom - gridHeight) / 2);
 
   async function openMap(childId: string): Promise<void> {
+    stores.speech.getState().playEffect('pop');
     try {
       await stores.profiles.getState().selectChild(childId);
       navigation.navigate('RailMap');
