@@ -145,7 +145,7 @@ test('resolves as failed when the player throws', async () => {
 
 test('a clip that the system refuses to play is not reported as corrupt', async () => {
   void output.voice.play(FIRST_CLIP, TIMEOUT_MS);
-  getPlayer().play.mockImplementationOnce(() => {
+  jest.spyOn(getPlayer(), 'play').mockImplementationOnce(() => {
     throw new Error('Session activation failed');
   });
 
