@@ -6,6 +6,7 @@ import type { ChildProfile } from '@/domain/schemas/profile';
 import { COLORS, TONES } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
+import { TILE_HEIGHT_RATIO } from './pickerLayout';
 import { PULSE } from '../common/animations';
 import { Avatar } from '../common/Avatar';
 import { ChildText } from '../common/child/ChildText';
@@ -15,7 +16,6 @@ import { Icon } from '../common/Icon';
 import { Motion } from '../common/Motion';
 import { Touchable } from '../common/Touchable';
 
-export const TILE_HEIGHT_RATIO = 1.08;
 const MAX_ONE_LINE_NAME_LENGTH = 10;
 
 interface TileProps {

@@ -9,39 +9,28 @@ import { useChildLayout } from '@/hooks/useChildLayout';
 import { useScreenSpeech } from '@/hooks/useScreenSpeech';
 import { useServices, useStores, useStoreValue } from '@/hooks/useStores';
 import { COLORS } from '@/theme/colors';
-import { SPACING } from '@/theme/metrics';
 
 import { PickerHeader } from './PickerHeader';
-import { AddChildTile, ChildTile, TILE_HEIGHT_RATIO } from './PickerTiles';
-import { RAILS_HEIGHT, TiledLayer } from '../common/child/TiledLayer';
+import { getPickerLayout } from './pickerLayout';
+import { AddChildTile, ChildTile } from './PickerTiles';
+import { TiledLayer } from '../common/child/TiledLayer';
 import { GearButton, TopBar } from '../common/child/TopBar';
-
-const MAX_UNCROWDED_TILE_COUNT = 6;
-
-/** A class gets smaller tiles and a shorter header, so that more children are visible. */
-function getTileSize(tileCount: number, width: number, scale: number): number {
-  if (tileCount === 1) return 210 * scale;
-  return tileCount <= MAX_UNCROWDED_TILE_COUNT ? 156 * scale : Math.min(108 * scale, width / 3.5);
-}
 
 export function ProfilePickerScreen(): ReactElement {
   const navigation = useAppNavigation();
   const stores = useStores();
   const { logger } = useServices();
   const profiles = useStoreValue('profiles', (state) => state.profiles);
-  const { width, height, insets, scale } = useChildLayout();
+  const layout = useChildLayout();
+  const { height, insets } = layout;
   const isEmpty = profiles.length === 0;
   useScreenSpeech([createPromptCue(isEmpty ? 'picker_empty' : 'picker_choose')]);
 
   const tiles: (ChildProfile | null)[] = [...profiles, null];
-  const tileSize = getTileSize(tiles.length, width, scale);
-  const gap = SPACING.md * scale;
-  const columnCount = Math.max(1, Math.floor((width - gap) / (tileSize + gap)));
-  const rowCount = Math.ceil(tiles.length / columnCount);
-  const railY = height * (rowCount === 1 ? 0.52 : rowCount === 2 ? 0.44 : 0.36);
-  const meadowHeight = height - railY - RAILS_HEIGHT * scale;
-  const gridHeight = rowCount * (tileSize * TILE_HEIGHT_RATIO + gap);
-  const gridMargin = Math.max(SPACING.lg * scale, (meadowHeight - insets.bottom - gridHeight) / 2);
+  const { tileSize, gap, columnCount, rowCount, railY, gridMargin } = getPickerLayout(
+    layout,
+    tiles.length,
+  );
 
   async function openMap(childId: string): Promise<void> {
     stores.speech.getState().playEffect('pop');

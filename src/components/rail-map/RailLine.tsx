@@ -8,6 +8,7 @@ import { useChildLayout } from '@/hooks/useChildLayout';
 import type { MapLayout } from './mapLayout';
 import type { MapMotion } from './useMapMotion';
 import { Cloud, Countryside } from '../common/child/Countryside';
+import { STATION_HEIGHT_RATIO } from '../common/child/StationBuilding';
 import { RAILS_HEIGHT, TiledLayer } from '../common/child/TiledLayer';
 import { getLocomotiveBox, SpeakingLocomotive } from '../common/locomotive/SpeakingLocomotive';
 import { Picture } from '../common/Picture';
@@ -23,13 +24,16 @@ interface Props {
 /** The scenery, the stations and the locomotive, all moved by `motion`. */
 export function RailLine({ layout, motion, children }: Props): ReactElement {
   const { width, height, scale, topBarBottom } = useChildLayout();
-  const { spacing, margin, lineWidth, platformY, railY } = layout;
+  const { spacing, buildingWidth, margin, lineWidth, platformY, railY } = layout;
   const { scroll, distance } = motion;
   const horizonY = platformY - 34 * scale;
   const firstStationX = width / 2 - margin - spacing / 2;
   const locomotiveBox = getLocomotiveBox(firstStationX + 22 * scale, railY, 160 * scale);
   const sunSize = 130 * scale;
-  const sunBox = { x: -width * 0.2, y: topBarBottom + 44 * scale, width: sunSize, height: sunSize };
+  const stationTop = platformY - buildingWidth * STATION_HEIGHT_RATIO;
+  // In a low sky the sun rises, so that gold stars never lie over it.
+  const sunY = Math.min(topBarBottom + 44 * scale, stationTop - sunSize * 0.3);
+  const sunBox = { x: -width * 0.2, y: sunY, width: sunSize, height: sunSize };
   const tunnelStyle = { width: 225 * scale, height: 195 * scale, top: platformY - 180 * scale };
 
   const lineStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scroll.get() }] }));

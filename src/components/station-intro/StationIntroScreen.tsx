@@ -42,14 +42,14 @@ function StationIntro({ content }: { content: StationContent }): ReactElement {
   const navigation = useAppNavigation();
   const { speech } = useStores();
   const progress = useActiveProgress()[station.id];
-  const { height, insets, scale, buttonSize, topBarBottom } = useChildLayout();
+  const { width, height, insets, scale, buttonSize, topBarBottom } = useChildLayout();
   useScreenSpeech([createWelcomeCue(station), SHORT_PAUSE, createPromptCue('intro_go')]);
 
   const plan = getExercisePlan(content);
   const completedTypes = progress && getResumeType(progress, plan) ? progress.completedTypes : [];
   const sceneId = getSceneId(station);
   const palette = getStationPalette(sceneId);
-  const railY = Math.round(height * 0.52);
+  const railY = Math.round(height * (width > height ? 0.58 : 0.52));
   const stationHeight = Math.min(railY - topBarBottom - SPACING.sm, 320 * scale);
   const stationWidth = stationHeight / STATION_HEIGHT_RATIO;
   const stationBox = {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useChildLayout } from '@/hooks/useChildLayout';
 import { COLORS, TONES } from '@/theme/colors';
 import { RADIUS } from '@/theme/metrics';
 
@@ -11,7 +12,8 @@ const GLOW_WIDTH = 8;
 
 /** A gold halo around its parent. Render it before the parent's other children. */
 export function Glow({ radius = RADIUS.childCard }: { radius?: number }): ReactElement {
-  const shape = [styles.shape, { borderRadius: radius + GLOW_WIDTH }];
+  const ringWidth = GLOW_WIDTH * useChildLayout().scale;
+  const shape = [styles.shape, { inset: -ringWidth, borderRadius: radius + ringWidth }];
   return (
     <>
       <Motion animation={FLICKER} style={[shape, styles.halo]} />
@@ -21,7 +23,7 @@ export function Glow({ radius = RADIUS.childCard }: { radius?: number }): ReactE
 }
 
 const styles = StyleSheet.create({
-  shape: { position: 'absolute', inset: -GLOW_WIDTH, pointerEvents: 'none' },
+  shape: { position: 'absolute', pointerEvents: 'none' },
   halo: { boxShadow: `0 0 24px 14px ${COLORS.glow}` },
   ring: { borderWidth: 2.5, borderColor: COLORS.white, backgroundColor: TONES.gold.fill },
 });

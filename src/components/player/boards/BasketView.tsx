@@ -40,13 +40,13 @@ export function BasketView({
   isGlowing,
   onPress,
 }: Props): ReactElement {
-  const pictureSize = box.width * 0.42;
-  const labelSize = box.width * 0.52;
+  const labelSize = box.height * 0.6;
+  const pictureSize = labelSize * 0.8;
   const radius = labelSize * 0.26;
   const labelStyle = {
     borderRadius: radius,
     borderWidth: labelSize * 0.06,
-    borderColor: LABEL_TONES[index]?.fill,
+    borderColor: isGlowing ? TONES.gold.fill : LABEL_TONES[index]?.fill,
   };
   return (
     <Touchable
@@ -57,8 +57,11 @@ export function BasketView({
       onPress={onPress}
       style={({ pressed }) => getBoxStyle({ ...box, y: box.y + (pressed ? 4 : 0) })}
     >
-      {isGlowing && <Glow />}
-      <Picture uri={toAssetUri('interface/basket_back')} style={StyleSheet.absoluteFill} />
+      <Picture
+        uri={toAssetUri('interface/basket_back')}
+        contentFit="fill"
+        style={StyleSheet.absoluteFill}
+      />
       {sortedItems.map((item, itemIndex) => {
         const x = ((sortedItems.length - 1) / 2 - itemIndex) * pictureSize * 0.6;
         return (
@@ -78,15 +81,20 @@ export function BasketView({
           </View>
         );
       })}
-      <Picture uri={toAssetUri('interface/basket_front')} style={StyleSheet.absoluteFill} />
+      <Picture
+        uri={toAssetUri('interface/basket_front')}
+        contentFit="fill"
+        style={StyleSheet.absoluteFill}
+      />
       <View
         style={getBoxStyle({ x: 0, y: box.height * 0.62, width: labelSize, height: labelSize })}
       >
+        {isGlowing && <Glow radius={radius} />}
         <SpokenHighlight id={getBasketId(basket.sound)} radius={radius} />
         <View style={[styles.label, labelStyle]}>
           <ChildText
             isPointed
-            size={labelSize * 0.6}
+            size={labelSize * 0.62}
             style={[styles.letter, { marginTop: -labelSize * 0.1 }]}
           >
             {basket.label}

@@ -42,7 +42,8 @@ export function ChoiceOption({
   }
 
   return (
-    <View style={[getBoxStyle(box), { opacity: isDimmed ? 0.35 : 1 }]}>
+    // The glowing option lies lowest, so that its halo does not tint its neighbours.
+    <View style={[getBoxStyle(box), { opacity: isDimmed ? 0.35 : 1, zIndex: isGlowing ? 0 : 1 }]}>
       <Motion animation={POP_IN}>
         <Animated.View style={shakeStyle}>
           {isGlowing && <Glow />}

@@ -11,7 +11,8 @@ import { getDemonstrationPose } from './GestureHand';
 import type { CardPose } from './useCardMotion';
 
 const JOIN_TIMING = { delayMs: 0, durationMs: 450 };
-const PAIR_GAP = 18;
+/** Leaves room for the glow of both cards. */
+const PAIR_GAP = 30;
 
 /** A decided round brings its pair together in the middle and fades the other cards out. */
 function getPose(itemId: string, turn: Turn, layout: BoardLayout): CardPose | null {

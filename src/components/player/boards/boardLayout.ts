@@ -5,14 +5,16 @@ import { MAX_COUNT_ANSWER } from '@/domain/schemas/exercise';
 import type { Box, Point } from '../../common/placement';
 
 export const COUNT_ANSWERS = Array.from({ length: MAX_COUNT_ANSWER }, (_, index) => index + 1);
-const BASKET_ASPECT_RATIO = 200 / 170;
+/** Three baskets on a phone are narrower than their drawing, so that their labels stay large. */
+const BASKET_ASPECT_RATIOS = { min: 0.9, max: 200 / 170 };
 
 /** Sizes on a typical phone, in points. */
 const GAP = 16;
 const WAGON_ROW_HEIGHT = 88;
 const MAX_NUMBER_SIZE = 112;
 const MAX_CARD_SIZE = 160;
-const MAX_BASKET_WIDTH = 180;
+const MAX_BASKET_SLOT_WIDTH = 200;
+const MAX_BASKET_HEIGHT = 153;
 /** How far outside a target the centre of a dropped card may be, relative to the target's size. */
 const DROP_TOLERANCE = 0.15;
 
@@ -64,15 +66,22 @@ function layOutBaskets(
   area: Box,
   scale: number,
 ): Record<string, Box> {
-  const gap = (GAP * scale) / 2;
-  const width = Math.min(MAX_BASKET_WIDTH * scale, (area.width + gap * 2) / basketIds.length - gap);
-  const height = width / BASKET_ASPECT_RATIO;
-  const cardSize = Math.min(MAX_CARD_SIZE * scale, (area.height - height) * 0.68);
-  const spareHeight = area.height - height - cardSize;
-  const cardY = area.y - area.height / 2 + spareHeight * 0.2 + cardSize / 2;
-  const y = area.y + area.height / 2 - spareHeight * 0.15 - height / 2;
+  const gap = GAP * scale;
+  // The baskets' drawings have their own side margins, so their slots may overhang `area`.
+  const slotWidth = Math.min(MAX_BASKET_SLOT_WIDTH * scale, (area.width + gap) / basketIds.length);
+  const maxWidth = slotWidth - gap / 2;
+  const height = Math.min(
+    MAX_BASKET_HEIGHT * scale,
+    area.height * 0.42,
+    maxWidth / BASKET_ASPECT_RATIOS.min,
+  );
+  const width = Math.min(maxWidth, height * BASKET_ASPECT_RATIOS.max);
+  const cardSize = Math.min(MAX_CARD_SIZE * scale, (area.height - height) * 0.72);
+  const margin = (area.height - height - cardSize) * 0.18;
+  const cardY = area.y - (area.height - cardSize) / 2 + margin;
+  const y = area.y + (area.height - height) / 2 - margin;
   const basketEntries = basketIds.map((id, index): [string, Box] => {
-    const x = ((basketIds.length - 1) / 2 - index) * (width + gap);
+    const x = ((basketIds.length - 1) / 2 - index) * slotWidth;
     return [id, { x, y, width, height }];
   });
   const cardBox = { x: 0, y: cardY, width: cardSize, height: cardSize };
@@ -96,7 +105,7 @@ export function getBoardLayout(round: Round, area: Box, scale: number): BoardLay
     const itemIds = round.payload.options.map(({ id }) => id);
     boxById = layOutGrid(itemIds, belowRow, MAX_CARD_SIZE * scale, gap);
   } else {
-    // Numbers keep the familiar two rows of three, even where three rows would be larger.
+    // Numbers take at most two rows, even where three rows would be larger.
     const numberArea = {
       ...belowRow,
       height: Math.min(belowRow.height, MAX_NUMBER_SIZE * scale * 2 + gap),
