@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS } from '@/theme/colors';
 import { SPACING } from '@/theme/metrics';
@@ -12,6 +13,8 @@ interface Props {
 
 /** Centres `children` over a scrim. Render it only while the dialog is open. */
 export function DialogFrame({ onDismiss, children }: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const paddingVertical = Math.max(insets.top, insets.bottom) + SPACING.md;
   return (
     <Modal
       transparent
@@ -23,7 +26,7 @@ export function DialogFrame({ onDismiss, children }: Props): ReactElement {
     >
       <ScrollView
         style={styles.scrim}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, { paddingVertical }]}
         keyboardShouldPersistTaps="handled"
       >
         {children}
@@ -34,5 +37,10 @@ export function DialogFrame({ onDismiss, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   scrim: { backgroundColor: COLORS.scrim },
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xl },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+  },
 });

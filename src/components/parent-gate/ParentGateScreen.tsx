@@ -30,12 +30,16 @@ export function ParentGateScreen({ route }: ScreenProps<'ParentGate'>): ReactEle
   useAnnouncement(isUnlocked ? GATE_STRINGS.unlocked : statusMessage);
   useScreenSpeech([createPromptCue('gate_adult')]);
 
+  function unlockKeypad(): void {
+    setUnlocked(true);
+    setWasWrong(false);
+  }
+
   function addDigit(digit: string): void {
     const answer = typedDigits + digit;
     const isComplete = answer.length === GATE_ANSWER_LENGTH;
     if (!isComplete) {
       setTypedDigits(answer);
-      setWasWrong(false);
     } else if (Number(answer) === firstTerm + secondTerm) {
       navigation.replace(route.params.destination);
     } else {
@@ -63,7 +67,7 @@ export function ParentGateScreen({ route }: ScreenProps<'ParentGate'>): ReactEle
           <AppText isCentered color={wasWrong ? COLORS.danger : COLORS.secondaryText}>
             {statusMessage ?? GATE_STRINGS.instruction}
           </AppText>
-          <HoldButton isUnlocked={isUnlocked} onUnlock={() => setUnlocked(true)} />
+          <HoldButton isUnlocked={isUnlocked} onUnlock={unlockKeypad} />
         </Card>
         <Keypad isDisabled={!isUnlocked} onDigit={addDigit} onDelete={() => setTypedDigits('')} />
       </View>

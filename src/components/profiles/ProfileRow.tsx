@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { GROUP_NAMES } from '@/data/strings/commonStrings';
 import { formatEditLabel, formatPlayLabel, PROFILE_STRINGS } from '@/data/strings/profileStrings';
 import type { ChildProfile } from '@/domain/schemas/profile';
 import { useLargeText } from '@/hooks/useLargeText';
@@ -33,9 +32,11 @@ export function ProfileRow({ profile, isActive, onEdit, onPlay }: Props): ReactE
         <Avatar profile={profile} size={48} />
         <View style={styles.text}>
           <AppText variant="heading">{profile.name}</AppText>
-          <AppText variant="caption" color={isActive ? COLORS.success : undefined}>
-            {isActive ? PROFILE_STRINGS.active : GROUP_NAMES[profile.group]}
-          </AppText>
+          {isActive && (
+            <AppText variant="caption" color={COLORS.success}>
+              {PROFILE_STRINGS.active}
+            </AppText>
+          )}
         </View>
         <Icon name="create-outline" color={COLORS.secondaryText} />
       </Touchable>

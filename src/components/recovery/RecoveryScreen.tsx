@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COMMON_STRINGS } from '@/data/strings/commonStrings';
 import { RECOVERY_STRINGS } from '@/data/strings/recoveryStrings';
@@ -15,8 +16,12 @@ interface Props {
 
 /** Its one button needs no reading, so a child can carry on without an adult. */
 export function RecoveryScreen({ cause, onRetry }: Props): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
   return (
-    <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
+    <ScrollView
+      style={styles.screen}
+      contentContainerStyle={[styles.content, { paddingTop: top, paddingBottom: bottom }]}
+    >
       <EmptyState {...RECOVERY_STRINGS[cause]}>
         <RoundButton
           icon="refresh"

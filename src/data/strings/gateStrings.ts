@@ -4,7 +4,7 @@ export const GATE_STRINGS = {
   hold: 'לחיצה ארוכה, 3 שניות',
   holding: 'עוד רגע…',
   unlocked: 'עכשיו הקלידו את התוצאה',
-  wrongAnswer: 'התוצאה לא נכונה. הנה תרגיל חדש.',
+  wrongAnswer: 'התוצאה לא נכונה. לחצו שוב, ואז פתרו את התרגיל החדש.',
   deleteDigit: 'מחיקת ספרה',
 } as const;
 

@@ -124,7 +124,7 @@ export function formatMediaOffer(hasPicture: boolean, hasAudio: boolean): string
 }
 
 export function formatItemSaved(word: string): string {
-  return `המילה ״${word}״ נשמרה`;
+  return `המילה „${word}” נשמרה`;
 }
 
 export function formatRecordLabel(title: string, isRecorded: boolean): string {

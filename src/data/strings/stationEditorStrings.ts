@@ -74,13 +74,13 @@ export const TITLE_ERRORS: Record<TitleError, string> = {
 };
 
 export const SHORTFALL_MESSAGES: Record<Shortfall, string> = {
-  sentences: 'דרושים משפטים, שיש רק בתחנות המובנות',
+  sentences: 'התרגיל קיים רק בתחנות המובנות',
   rhymePairs: 'דרושות שתי קבוצות חרוזים, עם שתי מילים בכל אחת',
   openingPairs: 'דרושים שני זוגות של מילים עם אותו צליל פותח',
   segmentItems: 'דרושות לפחות שתי מילים',
   segmentedAudio: 'דרושות שלוש מילים, שתיים מהן עם הקלטה בצלילים',
   closingPairs: 'דרושים שני זוגות של מילים עם אותו צליל סוגר',
-  deletionTasks: 'דרושות חידות השמטה, שיש רק בתחנות המובנות',
+  deletionTasks: 'התרגיל קיים רק בתחנות המובנות',
 };
 
 function formatMissingItems(missingCount: number): string {
@@ -108,7 +108,7 @@ export function formatWordsHeading(itemCount: number): string {
 }
 
 export function formatDeleteTitle(name: string): string {
-  return `למחוק את ״${name}״?`;
+  return `למחוק את „${name}”?`;
 }
 
 export function formatDeleteLabel(name: string): string {
@@ -136,5 +136,5 @@ export function formatDeleteDraftLabel(name: string): string {
 }
 
 export function formatWordDraftDescription(stationTitle: string): string {
-  return `מילה בתחנה ״${stationTitle}״`;
+  return `מילה בתחנה „${stationTitle}”`;
 }

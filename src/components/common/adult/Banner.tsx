@@ -27,28 +27,24 @@ export function Banner({ kind, message, children }: Props): ReactElement {
   useAnnouncement(kind === 'info' ? null : message);
   return (
     <View style={[styles.banner, { backgroundColor: fill }]}>
-      <Icon name={icon} size={20} color={color} />
-      <View style={styles.content}>
+      <View style={styles.messageRow}>
+        <Icon name={icon} size={20} color={color} />
         <AppText
           variant="caption"
           color={COLORS.text}
           role={kind === 'error' ? 'alert' : undefined}
+          style={styles.message}
         >
           {message}
         </AppText>
-        {children}
       </View>
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: SPACING.sm,
-    padding: SPACING.md,
-    borderRadius: RADIUS.control,
-  },
-  content: { flex: 1, gap: SPACING.sm },
+  banner: { gap: SPACING.sm, padding: SPACING.md, borderRadius: RADIUS.control },
+  messageRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  message: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COMMON_STRINGS } from '@/data/strings/commonStrings';
+import { useLargeText } from '@/hooks/useLargeText';
 import type { LeaveGuard } from '@/hooks/useLeaveGuard';
 import { COLORS } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
@@ -26,10 +27,15 @@ interface Props {
 export function ConfirmDialog(props: Props): ReactElement {
   const { title, message, confirmLabel, cancelLabel, isBusy, errorMessage, onConfirm, onCancel } =
     props;
+  const isLargeText = useLargeText();
   return (
     <DialogFrame onDismiss={onCancel}>
-      <View role="alertdialog" aria-label={title} style={styles.dialog}>
-        <AppText variant="title" role="heading">
+      <View
+        role="alertdialog"
+        aria-label={title}
+        style={[styles.dialog, { padding: isLargeText ? SPACING.md : SPACING.xl }]}
+      >
+        <AppText variant={isLargeText ? 'heading' : 'title'} role="heading">
           {title}
         </AppText>
         <AppText color={COLORS.secondaryText}>{message}</AppText>
@@ -77,7 +83,6 @@ const styles = StyleSheet.create({
   dialog: {
     width: '100%',
     maxWidth: 400,
-    padding: SPACING.xl,
     gap: SPACING.md,
     borderRadius: RADIUS.adultCard + 4,
     backgroundColor: COLORS.white,

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { COMMON_STRINGS } from '@/data/strings/commonStrings';
+import { useLargeText } from '@/hooks/useLargeText';
 import { COLORS } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
@@ -15,13 +16,16 @@ interface Props {
   children?: ReactNode;
 }
 
-/** An empty or error state that fills the screen. */
+/** An empty or error state that fills the screen. Large text takes the picture's space. */
 export function EmptyState({ title, message, children }: Props): ReactElement {
+  const isLargeText = useLargeText();
   return (
     <View style={styles.container}>
-      <View style={styles.backdrop}>
-        <Locomotive width={132} />
-      </View>
+      {!isLargeText && (
+        <View style={styles.backdrop}>
+          <Locomotive width={132} />
+        </View>
+      )}
       <AppText variant="title" role="heading" isCentered>
         {title}
       </AppText>

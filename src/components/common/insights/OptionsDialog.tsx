@@ -36,7 +36,6 @@ const styles = StyleSheet.create({
   dialog: {
     width: '100%',
     maxWidth: 520,
-    marginVertical: SPACING.xxl,
     padding: SPACING.md,
     paddingTop: SPACING.xs,
     gap: SPACING.md,
