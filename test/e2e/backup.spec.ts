@@ -1,17 +1,9 @@
-import { readFile } from 'node:fs/promises';
-
 import { expect, test } from './support/fixtures';
 import { PreviewPage } from './support/previewPage';
 
 async function openBackupScreen(preview: PreviewPage): Promise<void> {
   await preview.openAdultHome();
   await preview.tap('גיבוי ושחזור');
-}
-
-async function downloadBackup(preview: PreviewPage): Promise<Buffer> {
-  const download = preview.page.waitForEvent('download');
-  await preview.tap('יצירת גיבוי');
-  return readFile(await (await download).path());
 }
 
 async function pickBackup(preview: PreviewPage, buffer: Buffer): Promise<void> {
@@ -28,7 +20,7 @@ test('a renamed backup restores on another device and survives a restart', async
   preview,
   browser,
 }) => {
-  const backup = await downloadBackup(preview);
+  const backup = await preview.downloadFile('יצירת גיבוי');
   const otherDevice = await PreviewPage.create(await browser.newPage());
   await otherDevice.page.goto('/');
   await otherDevice.addChild('דנה');
@@ -45,7 +37,7 @@ test('a renamed backup restores on another device and survives a restart', async
 });
 
 test('a truncated backup is refused with the cause', async ({ page, preview }) => {
-  const backup = await downloadBackup(preview);
+  const backup = await preview.downloadFile('יצירת גיבוי');
 
   await pickBackup(preview, backup.subarray(0, backup.length / 2));
 

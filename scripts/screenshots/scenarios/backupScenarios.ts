@@ -4,22 +4,19 @@ import path from 'node:path';
 import { getMemberKey, SETTINGS_KEY } from '@/storage/keys';
 
 import { PROJECT_DIRECTORY } from '../../preview/expoCli';
-import { openAdultScreen, tapInOrder } from '../actions';
+import { goBack, openAdultScreen, tapInOrder } from '../actions';
 import { writeStoredText } from '../previewStorage';
 import type { Scenario } from '../scenario';
 
+const BACKUP_PATH = path.join(PROJECT_DIRECTORY, 'test/fixtures/v1/backup.zip');
 const BACKUP = 'גיבוי ושחזור';
-
-function readArchive(fileName: string): Promise<Buffer> {
-  return readFile(path.join(PROJECT_DIRECTORY, 'test/fixtures/v1', fileName));
-}
 
 export const BACKUP_SCENARIOS: Scenario[] = [
   {
     name: '50-backup',
     sampleName: 'class',
     async run(preview, capture) {
-      const backup = await readArchive('backup.zip');
+      const backup = await readFile(BACKUP_PATH);
       await openAdultScreen(preview, BACKUP);
       await capture('menu');
       await preview.tap('יצירת גיבוי');
@@ -47,13 +44,15 @@ export const BACKUP_SCENARIOS: Scenario[] = [
     name: '51-station-file',
     sampleName: 'family',
     async run(preview, capture) {
-      await openAdultScreen(preview, 'התחנות שלי', 'ייבוא תחנה');
-      await preview.pickFile('בחירת קובץ', await readArchive('station.zip'));
-      await capture('import');
+      await openAdultScreen(preview, 'התחנות שלי', /^המילים של הגן/, 'שיתוף התחנה');
+      await capture('share');
+      const stationFile = await preview.downloadFile('שיתוף התחנה');
+      await goBack(preview);
+      await tapInOrder(preview, 'מחיקת התחנה', 'מחיקה', 'ייבוא תחנה');
+      await preview.pickFile('בחירת קובץ', stationFile);
+      await capture('import', 3500);
       await tapInOrder(preview, 'הוספת התחנה');
       await capture('imported');
-      await tapInOrder(preview, 'סיום', /^המילים של הגן/, /^שיתוף/);
-      await capture('share');
     },
   },
 ];

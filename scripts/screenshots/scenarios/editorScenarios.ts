@@ -51,7 +51,7 @@ export const EDITOR_SCENARIOS: Scenario[] = [
     name: '42-new-word',
     sampleName: 'family',
     async run(preview, capture) {
-      await openAdultScreen(preview, MY_STATIONS, /^מילים מהטיול/, 'מילה חדשה');
+      await openAdultScreen(preview, MY_STATIONS, /^המילים של הגן/, 'מילה חדשה');
       await capture('empty');
       await fillField(preview, WORD_FIELD, 'שולחן');
       await capture('known-word');
@@ -69,7 +69,7 @@ export const EDITOR_SCENARIOS: Scenario[] = [
       await tapInOrder(preview, /^סיום ההקלטה/, 'מספר הצלילים 4', 'צליל פותח סִ');
       await scrollToCenter(preview.getControl('צליל פותח סִ'));
       await capture('sounds');
-      await tapInOrder(preview, 'בחירת צליל סוגר אחר', 'האות נ');
+      await tapInOrder(preview, 'בחירת צליל סוגר אחר', 'האות נ', 'התנועה נ');
       await capture('sound-picker');
       await tapInOrder(preview, 'אישור', 'קבוצה חדשה');
       await scrollToCenter(preview.getControl('שם הקבוצה'));

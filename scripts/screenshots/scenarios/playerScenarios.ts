@@ -169,8 +169,9 @@ export const PLAYER_SCENARIOS: Scenario[] = [
     async run(preview, capture) {
       await openAdultScreen(preview, 'תרגול ממוקד');
       await capture('setup');
-      await tapInOrder(preview, /^צליל פותח/, 'הצליל ק', /^עיצור בלבד/);
+      await tapInOrder(preview, /^צליל פותח/, /^עיצור בלבד/, 'הצליל ק');
       await capture('sound-and-mode');
+      // The round driver solves only the default mode.
       await tapInOrder(preview, /^עיצור ותנועה/);
       await preview.tap('התחלה ומסירת המכשיר');
       await captureRound(preview, capture, 'round');

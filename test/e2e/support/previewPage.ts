@@ -1,4 +1,5 @@
 import { expect, type CDPSession, type Locator, type Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 
 export interface Point {
   x: number;
@@ -102,6 +103,12 @@ export class PreviewPage {
   async drag(from: Point, to: Point): Promise<void> {
     await this.moveFinger(from, to);
     await this.sendTouch('touchEnd');
+  }
+
+  async downloadFile(buttonLabel: string): Promise<Buffer> {
+    const download = this.page.waitForEvent('download');
+    await this.tap(buttonLabel);
+    return readFile(await (await download).path());
   }
 
   /** The file has another name and type, as it may after a messaging app forwarded it. */
