@@ -2,15 +2,17 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getPlayedClips } from '../support/playedClips';
 import {
+  createServicesAt,
   forgetClips,
   getCardGesture,
   getOption,
   getPosition,
   giveAnswer,
+  JUNGLE,
   requireRound,
   startExercise,
 } from '../support/playRounds';
-import { advanceTime } from '../support/renderApp';
+import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 
 async function tapRepeatedly(label: string, tapCount: number) {
   for (let index = 0; index < tapCount; index += 1) {
@@ -76,4 +78,16 @@ test('a second tap on the home button does not leave without an answer to the di
   await advanceTime(20);
 
   expect(screen.getByLabelText('ממשיכים')).toBeOnTheScreen();
+});
+
+test('repeated taps on a station do not restart the ride', async () => {
+  await renderApp(await createServicesAt());
+  await pressControl('נועה');
+
+  for (let tapCount = 0; tapCount < 3; tapCount += 1) {
+    await pressControl(JUNGLE);
+    await advanceTime(520);
+  }
+
+  expect(screen.getByLabelText('יוצאים לדרך')).toBeOnTheScreen();
 });

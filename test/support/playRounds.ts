@@ -50,7 +50,7 @@ export async function createServicesAt(options: RunOptions = {}): Promise<FakeSe
 
 export async function rideToStation(label: RegExp): Promise<void> {
   await pressControl(label);
-  await advanceTime(RIDE_DURATION_MS + 50);
+  await advanceTime(RIDE_DURATION_MS + 100);
 }
 
 /** Starts the app, and goes from the picker into the player. */

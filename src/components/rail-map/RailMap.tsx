@@ -40,7 +40,11 @@ export function RailMap({ profile }: { profile: ChildProfile }): ReactElement {
   ].map((stop) => ({ ...stop, starCount: progressByStation[stop.station.id]?.stars ?? 0 }));
   const layout = getMapLayout(childLayout, stops.length);
   const parkedIndex = stops.findIndex(({ station }) => station.id === profile.lastStationId);
-  const motion = useMapMotion({ ...layout, initialIndex: Math.max(0, parkedIndex) });
+  const motion = useMapMotion({
+    ...layout,
+    viewWidth: childLayout.width,
+    initialIndex: Math.max(0, parkedIndex),
+  });
 
   function openIntro(stationId: string): void {
     profiles.getState().visitStation(stationId);

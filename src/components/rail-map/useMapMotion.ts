@@ -1,16 +1,17 @@
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
   clamp,
-  Easing,
   ReduceMotion,
   useSharedValue,
   withDecay,
+  withSequence,
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-const RIDE_TIMING = { duration: 1500, easing: Easing.inOut(Easing.quad) };
+const RIDE_DURATION_MS = 1500;
+const REVERSE_DURATION_MS = 600;
 const STEP_TIMING = { duration: 450 };
 const PAN_SLOP = 10;
 const PAN_RELEASE_TIMING = { duration: 150, reduceMotion: ReduceMotion.Never };
@@ -24,7 +25,7 @@ export interface MapMotion {
   /** Whether the touch that just ended dragged the map, and so was no tap. */
   wasPanned(): boolean;
   scrollByStations(stationCount: number): void;
-  /** A later ride replaces this one, whose `onArrive` is then not called. */
+  /** A ride to another station replaces this one, and a repeated tap on this one is ignored. */
   rideTo(stationIndex: number, onArrive: () => void): void;
 }
 
@@ -34,12 +35,15 @@ interface Options {
   maxScroll: number;
   /** The distance between two stations, in points. */
   spacing: number;
+  viewWidth: number;
 }
 
 /** Drives the map, its parallax and the ride from shared values, so none causes a React render. */
-export function useMapMotion({ initialIndex, maxScroll, spacing }: Options): MapMotion {
+export function useMapMotion(options: Options): MapMotion {
+  const { initialIndex, maxScroll, spacing, viewWidth } = options;
   const scroll = useSharedValue(Math.min(initialIndex * spacing, maxScroll));
   const distance = useSharedValue(initialIndex * spacing);
+  const rideTarget = useSharedValue<number | null>(null);
   // 1 during a drag; it falls to 0 just after the finger lifts.
   const panActivity = useSharedValue(0);
 
@@ -67,11 +71,27 @@ export function useMapMotion({ initialIndex, maxScroll, spacing }: Options): Map
     },
 
     rideTo(stationIndex, onArrive) {
-      scroll.set(withTiming(Math.min(stationIndex * spacing, maxScroll), RIDE_TIMING));
+      const target = stationIndex * spacing;
+      if (rideTarget.get() === target) return;
+      rideTarget.set(target);
+      // The whole ride stays in view: a distant locomotive starts at the edge of the screen, and
+      // one that is already at the station reverses first.
+      const isParked = distance.get() === target;
+      const reverseMs = isParked ? REVERSE_DURATION_MS : 0;
+      const start = isParked
+        ? target - spacing / 3
+        : clamp(distance.get(), scroll.get() - viewWidth, scroll.get() + viewWidth);
+
+      scroll.set(withTiming(Math.min(target, maxScroll), { duration: RIDE_DURATION_MS }));
       distance.set(
-        withTiming(stationIndex * spacing, RIDE_TIMING, (isFinished) => {
-          if (isFinished) scheduleOnRN(onArrive);
-        }),
+        withSequence(
+          withTiming(start, { duration: reverseMs }),
+          withTiming(target, { duration: RIDE_DURATION_MS - reverseMs }, (isFinished) => {
+            if (!isFinished) return;
+            rideTarget.set(null);
+            scheduleOnRN(onArrive);
+          }),
+        ),
       );
     },
   };
