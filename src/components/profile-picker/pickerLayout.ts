@@ -46,5 +46,5 @@ export function getPickerLayout(
 
   const largeLayout = layOutTiles((tileCount === 1 ? ONLY_TILE_SIZE : LARGE_TILE_SIZE) * scale);
   if (largeLayout.railY > minRailY) return largeLayout;
-  return layOutTiles(Math.min(SMALL_TILE_SIZE * scale, width / 3.5));
+  return layOutTiles(Math.min(SMALL_TILE_SIZE * Math.max(1, scale), width / 3.5));
 }

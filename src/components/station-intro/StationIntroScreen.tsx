@@ -49,7 +49,7 @@ function StationIntro({ content }: { content: StationContent }): ReactElement {
   const completedTypes = progress && getResumeType(progress, plan) ? progress.completedTypes : [];
   const sceneId = getSceneId(station);
   const palette = getStationPalette(sceneId);
-  const railY = Math.round(height * (width > height ? 0.58 : 0.52));
+  const railY = Math.round(height * (width > height ? 0.55 : 0.52));
   const stationHeight = Math.min(railY - topBarBottom - SPACING.sm, 320 * scale);
   const stationWidth = stationHeight / STATION_HEIGHT_RATIO;
   const stationBox = {
