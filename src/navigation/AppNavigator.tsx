@@ -48,6 +48,7 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
   headerBackButtonMenuEnabled: false,
 };
 
+/** Screens are registered with `getComponent`, so that each is evaluated when it first opens. */
 export function AppNavigator(): ReactElement {
   const { speech, toast } = useStores();
   const navigationRef = useNavigationContainerRef<RouteParams>();
@@ -73,7 +74,7 @@ export function AppNavigator(): ReactElement {
         {childScreens}
         <Stack.Screen
           name="ParentGate"
-          component={ParentGateScreen}
+          getComponent={() => ParentGateScreen}
           options={{ title: GATE_STRINGS.title }}
         />
         {adultScreens}

@@ -18,35 +18,39 @@ export const adultScreens = (
   <Stack.Group>
     <Stack.Screen
       name="AdultHome"
-      component={AdultHomeScreen}
+      getComponent={() => AdultHomeScreen}
       options={{ title: ADULT_HOME_STRINGS.title }}
     />
     <Stack.Screen
       name="Profiles"
-      component={ProfilesScreen}
+      getComponent={() => ProfilesScreen}
       options={{ title: PROFILE_STRINGS.listTitle }}
     />
     <Stack.Screen
       name="ProfileEditor"
-      component={ProfileEditorScreen}
+      getComponent={() => ProfileEditorScreen}
       options={({ route }) => ({
         title: route.params?.childId ? PROFILE_STRINGS.editTitle : COMMON_STRINGS.addChild,
       })}
     />
     <Stack.Screen
       name="Settings"
-      component={SettingsScreen}
+      getComponent={() => SettingsScreen}
       options={{ title: SETTINGS_STRINGS.title }}
     />
     <Stack.Screen
       name="Feedback"
-      component={FeedbackScreen}
+      getComponent={() => FeedbackScreen}
       options={{ title: FEEDBACK_STRINGS.title }}
     />
-    <Stack.Screen name="About" component={AboutScreen} options={{ title: ABOUT_STRINGS.title }} />
+    <Stack.Screen
+      name="About"
+      getComponent={() => AboutScreen}
+      options={{ title: ABOUT_STRINGS.title }}
+    />
     <Stack.Screen
       name="Licenses"
-      component={LicensesScreen}
+      getComponent={() => LicensesScreen}
       options={{ title: ABOUT_STRINGS.licenses }}
     />
   </Stack.Group>

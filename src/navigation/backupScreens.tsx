@@ -9,22 +9,22 @@ export const backupScreens = (
   <>
     <Stack.Screen
       name="Backup"
-      component={BackupScreen}
+      getComponent={() => BackupScreen}
       options={{ title: BACKUP_STRINGS.backupTitle }}
     />
     <Stack.Screen
       name="Restore"
-      component={ImportScreen}
+      getComponent={() => ImportScreen}
       options={{ title: BACKUP_STRINGS.restoreTitle }}
     />
     <Stack.Screen
       name="StationImport"
-      component={ImportScreen}
+      getComponent={() => ImportScreen}
       options={{ title: BACKUP_STRINGS.stationImportTitle }}
     />
     <Stack.Screen
       name="StationShare"
-      component={StationShareScreen}
+      getComponent={() => StationShareScreen}
       options={{ title: BACKUP_STRINGS.shareTitle }}
     />
   </>

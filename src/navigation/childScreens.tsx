@@ -18,10 +18,10 @@ export const CHILD_ROUTE_NAMES: (keyof RouteParams)[] = [
 // The swipe back is off, since it would compete with dragging the map and the cards.
 export const childScreens = (
   <Stack.Group screenOptions={{ headerShown: false, animation: 'fade', gestureEnabled: false }}>
-    <Stack.Screen name="ProfilePicker" component={ProfilePickerScreen} />
-    <Stack.Screen name="RailMap" component={RailMapScreen} />
-    <Stack.Screen name="StationIntro" component={StationIntroScreen} />
-    <Stack.Screen name="Player" component={PlayerScreen} />
-    <Stack.Screen name="StationComplete" component={StationCompleteScreen} />
+    <Stack.Screen name="ProfilePicker" getComponent={() => ProfilePickerScreen} />
+    <Stack.Screen name="RailMap" getComponent={() => RailMapScreen} />
+    <Stack.Screen name="StationIntro" getComponent={() => StationIntroScreen} />
+    <Stack.Screen name="Player" getComponent={() => PlayerScreen} />
+    <Stack.Screen name="StationComplete" getComponent={() => StationCompleteScreen} />
   </Stack.Group>
 );

@@ -11,17 +11,17 @@ export const progressScreens = (
   <Stack.Group>
     <Stack.Screen
       name="Progress"
-      component={ProgressScreen}
+      getComponent={() => ProgressScreen}
       options={{ title: PROGRESS_STRINGS.title }}
     />
     <Stack.Screen
       name="GroupOverview"
-      component={GroupOverviewScreen}
+      getComponent={() => GroupOverviewScreen}
       options={{ title: OVERVIEW_STRINGS.title }}
     />
     <Stack.Screen
       name="PracticeSetup"
-      component={PracticeSetupScreen}
+      getComponent={() => PracticeSetupScreen}
       options={{ title: PRACTICE_STRINGS.title }}
     />
   </Stack.Group>

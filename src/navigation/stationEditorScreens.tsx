@@ -10,18 +10,18 @@ export const stationEditorScreens = (
   <Stack.Group>
     <Stack.Screen
       name="MyStations"
-      component={MyStationsScreen}
+      getComponent={() => MyStationsScreen}
       options={{ title: STATION_STRINGS.listTitle }}
     />
     <Stack.Screen
       name="StationEditor"
-      component={StationEditorScreen}
+      getComponent={() => StationEditorScreen}
       options={{ title: STATION_STRINGS.editTitle }}
     />
-    <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
+    <Stack.Screen name="ItemEditor" getComponent={() => ItemEditorScreen} />
     <Stack.Screen
       name="WordLibrary"
-      component={WordLibraryScreen}
+      getComponent={() => WordLibraryScreen}
       options={{ title: STATION_STRINGS.builtInWords }}
     />
   </Stack.Group>

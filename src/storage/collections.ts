@@ -62,12 +62,11 @@ export async function readMembers<T>(
   storage: ValidatedStorage,
   collection: Collection<T>,
 ): Promise<T[]> {
-  const members: T[] = [];
-  for (const id of await readIds(storage, collection.name)) {
-    const member = await readMember(storage, collection, id);
-    if (member !== null) members.push(member);
-  }
-  return members;
+  const ids = await readIds(storage, collection.name);
+  return storage.readValues(
+    ids.map((id) => getMemberKey(collection.name, id)),
+    collection.schema,
+  );
 }
 
 /** Writes two keys when `member` is new, which needs a transaction. */

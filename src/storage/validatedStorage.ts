@@ -11,6 +11,8 @@ export interface ValidatedStorage {
   raw: KeyValueStorage;
   /** Returns null for an absent or unreadable value. */
   readValue<T>(key: string, schema: z.ZodType<T>): Promise<T | null>;
+  /** Reads `keys` concurrently, and leaves out the absent and unreadable values. */
+  readValues<T>(keys: string[], schema: z.ZodType<T>): Promise<T[]>;
   /** Preserves an unreadable value under `key` first, and rejects when it cannot. */
   writeValue<T>(key: string, schema: z.ZodType<T>, value: T): Promise<void>;
   /** Preserves an unreadable value under `key` first, and rejects when it cannot. */
@@ -30,8 +32,22 @@ export function createValidatedStorage(
     return key === lastValid?.key && text === lastValid.text;
   }
 
-  function parseValue<T>(key: string, text: string, schema: z.ZodType<T>): T | null {
-    return isKnownValid(key, text) ? JSON.parse(text) : parseJson(text, schema);
+  async function parseOrPreserve<T>(
+    key: string,
+    text: string | null,
+    schema: z.ZodType<T>,
+  ): Promise<T | null> {
+    if (text === null) return null;
+    const value = isKnownValid(key, text) ? JSON.parse(text) : parseJson(text, schema);
+    if (value !== null) return value;
+    try {
+      await preserveValue(raw, key, text);
+    } catch (error) {
+      // A read must succeed on a full disk. The original stays in place until it is copied.
+      if (!(error instanceof StorageWriteError)) throw error;
+      unpreservedKeys.add(key);
+    }
+    return null;
   }
 
   async function preserveIfUnreadable(key: string, schema: z.ZodType): Promise<void> {
@@ -45,19 +61,17 @@ export function createValidatedStorage(
   return {
     raw,
 
-    async readValue(key, schema) {
-      const text = await raw.getItem(key);
-      if (text === null) return null;
-      const value = parseValue(key, text, schema);
-      if (value !== null) return value;
-      try {
-        await preserveValue(raw, key, text);
-      } catch (error) {
-        // A read must succeed on a full disk. The original stays in place until it is copied.
-        if (!(error instanceof StorageWriteError)) throw error;
-        unpreservedKeys.add(key);
+    readValue: async (key, schema) => parseOrPreserve(key, await raw.getItem(key), schema),
+
+    async readValues<T>(keys: string[], schema: z.ZodType<T>) {
+      const texts = await Promise.all(keys.map((key) => raw.getItem(key)));
+      const values: T[] = [];
+      // Preserving updates one shared index, so the values are parsed in turn.
+      for (const [index, key] of keys.entries()) {
+        const value = await parseOrPreserve(key, texts[index] ?? null, schema);
+        if (value !== null) values.push(value);
       }
-      return null;
+      return values;
     },
 
     async writeValue(key, schema, value) {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -39,11 +39,16 @@ export function RailMap({ profile }: { profile: ChildProfile }): ReactElement {
     })),
   ].map((stop) => ({ ...stop, starCount: progressByStation[stop.station.id]?.stars ?? 0 }));
   const layout = getMapLayout(childLayout, stops.length);
-  const parkedIndex = stops.findIndex(({ station }) => station.id === profile.lastStationId);
+  const parkedIndex = Math.max(
+    0,
+    stops.findIndex(({ station }) => station.id === profile.lastStationId),
+  );
+  // The first frame holds only the stations in view; the others follow in a background render.
+  const mountRadius = useDeferredValue(Infinity, Math.ceil(childLayout.width / layout.spacing) - 1);
   const motion = useMapMotion({
     ...layout,
     viewWidth: childLayout.width,
-    initialIndex: Math.max(0, parkedIndex),
+    initialIndex: parkedIndex,
   });
 
   function openIntro(stationId: string): void {
@@ -68,15 +73,19 @@ export function RailMap({ profile }: { profile: ChildProfile }): ReactElement {
       <GestureDetector gesture={motion.panGesture}>
         <View style={styles.screen}>
           <RailLine layout={layout} motion={motion}>
-            {stops.map((stop, index) => (
-              <MapStation
-                key={stop.station.id}
-                {...stop}
-                layout={layout}
-                scale={scale}
-                onPress={() => selectStation(index, stop.station.id, stop.isPlayable)}
-              />
-            ))}
+            {stops.map((stop, index) =>
+              Math.abs(index - parkedIndex) > mountRadius ? (
+                <View key={stop.station.id} style={{ width: layout.spacing }} />
+              ) : (
+                <MapStation
+                  key={stop.station.id}
+                  {...stop}
+                  layout={layout}
+                  scale={scale}
+                  onPress={() => selectStation(index, stop.station.id, stop.isPlayable)}
+                />
+              ),
+            )}
           </RailLine>
         </View>
       </GestureDetector>
