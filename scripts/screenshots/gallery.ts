@@ -11,7 +11,7 @@ const OVERVIEW_NAMES = [
   'picker-three-children',
   'map-stars',
   'opening-baskets',
-  'segment-correct',
+  'blend-question',
   'station-end-stars',
   'progress-summary',
 ];

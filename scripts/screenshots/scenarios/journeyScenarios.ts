@@ -5,7 +5,7 @@ import { CHILD_NAME, fillField, goBack, openMapAt, tapInOrder } from '../actions
 import { createStorageFaultScript, updateStoredValue, writeStoredText } from '../previewStorage';
 import type { Scenario } from '../scenario';
 
-/** The map is the first screen to create an image element after the script has run. */
+/** Makes the next screen with a picture throw while it renders. */
 const RENDER_FAULT_SCRIPT = `{
   const createElement = document.createElement.bind(document);
   document.createElement = (tagName) => {
