@@ -4,7 +4,6 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { BUILT_IN_STATIONS } from '@/data/builtInStations';
 import { createPromptCue } from '@/data/scripts/cues';
-import { CHILD_STRINGS } from '@/data/strings/childStrings';
 import { isStationPlayable } from '@/domain/rounds/exercisePlan';
 import type { ChildProfile } from '@/domain/schemas/profile';
 import { toStationContent } from '@/domain/schemas/station';
@@ -13,14 +12,13 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useChildLayout } from '@/hooks/useChildLayout';
 import { useStores, useStoreValue } from '@/hooks/useStores';
 import { COLORS } from '@/theme/colors';
-import { SPACING } from '@/theme/metrics';
 
 import { ChildBadge } from './ChildBadge';
 import { getMapLayout } from './mapLayout';
 import { MapStation } from './MapStation';
 import { RailLine } from './RailLine';
+import { ScrollButtons } from './ScrollButtons';
 import { useMapMotion } from './useMapMotion';
-import { RoundButton } from '../common/child/TileButton';
 import { GearButton, TopBar } from '../common/child/TopBar';
 
 export function RailMap({ profile }: { profile: ChildProfile }): ReactElement {
@@ -29,7 +27,7 @@ export function RailMap({ profile }: { profile: ChildProfile }): ReactElement {
   const customStations = useStoreValue('stations', (state) => state.customStations);
   const progressByStation = useActiveProgress();
   const childLayout = useChildLayout();
-  const { insets, scale, buttonSize } = childLayout;
+  const { scale } = childLayout;
 
   const stops = [
     ...BUILT_IN_STATIONS.map((station) => ({ station, isPlayable: true })),
@@ -97,36 +95,11 @@ export function RailMap({ profile }: { profile: ChildProfile }): ReactElement {
         />
         <GearButton />
       </TopBar>
-      <View
-        style={[
-          styles.arrows,
-          { bottom: insets.bottom + SPACING.sm * scale, paddingHorizontal: SPACING.md * scale },
-        ]}
-      >
-        <RoundButton
-          icon="arrow-forward"
-          size={buttonSize}
-          accessibilityLabel={CHILD_STRINGS.previousStations}
-          onPress={() => motion.scrollByStations(-1)}
-        />
-        <RoundButton
-          icon="arrow-back"
-          size={buttonSize}
-          accessibilityLabel={CHILD_STRINGS.nextStations}
-          onPress={() => motion.scrollByStations(1)}
-        />
-      </View>
+      <ScrollButtons motion={motion} maxScroll={layout.maxScroll} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: COLORS.meadow },
-  arrows: {
-    position: 'absolute',
-    width: '100%',
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
 });
