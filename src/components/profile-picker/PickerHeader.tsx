@@ -21,7 +21,7 @@ export function PickerHeader({ railY }: { railY: number }): ReactElement {
   const titleSize = skyHeight * 0.2;
   const treeStyle = { width: 77 * scale, height: 110 * scale, top: railY - 110 * scale };
   return (
-    <View style={[styles.header, { height: railY + RAILS_HEIGHT * scale }]}>
+    <>
       <Countryside horizonY={railY} />
       <Cloud x={-width * 0.42} y={insets.top + skyHeight * 0.36} width={120 * scale} />
       <Cloud x={width * 0.36} y={insets.top + skyHeight * 0.46} width={100 * scale} />
@@ -46,11 +46,10 @@ export function PickerHeader({ railY }: { railY: number }): ReactElement {
       >
         {COMMON_STRINGS.appName}
       </ChildText>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { overflow: 'hidden' },
   tree: { position: 'absolute' },
 });

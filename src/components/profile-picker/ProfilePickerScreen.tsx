@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { createPromptCue } from '@/data/scripts/cues';
@@ -13,7 +13,7 @@ import { COLORS } from '@/theme/colors';
 import { PickerHeader } from './PickerHeader';
 import { getPickerLayout } from './pickerLayout';
 import { AddChildTile, ChildTile } from './PickerTiles';
-import { TiledLayer } from '../common/child/TiledLayer';
+import { RAILS_HEIGHT, TiledLayer } from '../common/child/TiledLayer';
 import { GearButton, TopBar } from '../common/child/TopBar';
 
 export function ProfilePickerScreen(): ReactElement {
@@ -22,8 +22,10 @@ export function ProfilePickerScreen(): ReactElement {
   const { logger } = useServices();
   const profiles = useStoreValue('profiles', (state) => state.profiles);
   const layout = useChildLayout();
-  const { height, insets } = layout;
+  const { height, insets, scale } = layout;
   const isEmpty = profiles.length === 0;
+  // The tiles come first; the scenery follows in a background render.
+  const hasScenery = useDeferredValue(true, false);
   useScreenSpeech([createPromptCue(isEmpty ? 'picker_empty' : 'picker_choose')]);
 
   const tiles: (ChildProfile | null)[] = [...profiles, null];
@@ -67,8 +69,10 @@ export function ProfilePickerScreen(): ReactElement {
 
   return (
     <View style={styles.screen}>
-      <TiledLayer name="meadow" top={railY} height={height - railY} />
-      <PickerHeader railY={railY} />
+      {hasScenery && <TiledLayer name="meadow" top={railY} height={height - railY} />}
+      <View style={[styles.header, { height: railY + RAILS_HEIGHT * scale }]}>
+        {hasScenery && <PickerHeader railY={railY} />}
+      </View>
       <FlatList
         data={rows}
         initialNumToRender={4}
@@ -89,5 +93,6 @@ export function ProfilePickerScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: COLORS.meadow },
+  header: { overflow: 'hidden', backgroundColor: COLORS.skyTop },
   row: { flexDirection: 'row', justifyContent: 'center' },
 });
