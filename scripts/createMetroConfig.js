@@ -1,7 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const path = require('node:path');
 
-/** The bundler configuration of the phone app and of the previews, whose roots are under dev/. */
+/** The bundler configuration of the phone app and of the preview, whose root is dev/. */
 module.exports = function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [path.dirname(require.resolve('../package.json'))];
