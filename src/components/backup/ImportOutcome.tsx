@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { COLORS } from '@/theme/colors';
-import { RADIUS, SPACING } from '@/theme/metrics';
 
+import { EmptyState } from '../common/adult/StatusViews';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
@@ -25,39 +24,17 @@ export function ImportOutcome({ kind, title, message, note }: Props): ReactEleme
   useAnnouncement(`${title}. ${message}`);
 
   return (
-    <View style={styles.container}>
-      <View style={[styles.backdrop, { backgroundColor: fill }]}>
-        <Icon name={icon} size={72} color={color} />
-      </View>
-      <AppText variant="title" role="heading" isCentered>
-        {title}
-      </AppText>
-      <AppText isCentered style={styles.message}>
-        {message}
-      </AppText>
+    <EmptyState
+      title={title}
+      message={message}
+      picture={<Icon name={icon} size={96} color={color} />}
+      backdropColor={fill}
+    >
       {note ? (
         <AppText variant="caption" isCentered>
           {note}
         </AppText>
       ) : null}
-    </View>
+    </EmptyState>
   );
 }
-
-const styles = StyleSheet.create({
-  container: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.md,
-    padding: SPACING.lg,
-  },
-  backdrop: {
-    width: 128,
-    height: 128,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-  },
-  message: { maxWidth: 340 },
-});

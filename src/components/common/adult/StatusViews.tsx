@@ -12,18 +12,22 @@ import { Locomotive } from '../locomotive/Locomotive';
 interface Props {
   title: string;
   message: string;
+  /** Defaults to the locomotive. */
+  picture?: ReactNode;
+  backdropColor?: string;
   /** The action that ends the state. */
   children?: ReactNode;
 }
 
 /** An empty or error state that fills the screen. Large text takes the picture's space. */
-export function EmptyState({ title, message, children }: Props): ReactElement {
+export function EmptyState(props: Props): ReactElement {
+  const { title, message, picture, backdropColor = COLORS.primarySoft, children } = props;
   const isLargeText = useLargeText();
   return (
     <View style={styles.container}>
       {!isLargeText && (
-        <View style={styles.backdrop}>
-          <Locomotive width={132} />
+        <View style={[styles.backdrop, { backgroundColor: backdropColor }]}>
+          {picture ?? <Locomotive width={132} />}
         </View>
       )}
       <AppText variant="title" role="heading" isCentered>
@@ -59,7 +63,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
-    backgroundColor: COLORS.primarySoft,
   },
   message: { maxWidth: 340, marginBottom: SPACING.sm },
 });
