@@ -73,6 +73,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // React Navigation loads a screen lazily through `require` in `getComponent`.
+    files: ['src/navigation/*.tsx'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
     files: ['src/domain/**/*.ts'],
     rules: {
       'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', '@expo*', 'zustand*'] }],

@@ -1,3 +1,7 @@
-const createMetroConfig = require('../scripts/createMetroConfig');
+const { getDefaultConfig } = require('expo/metro-config');
+const path = require('node:path');
 
-module.exports = createMetroConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.resolve(__dirname, '..')];
+
+module.exports = config;

@@ -7,7 +7,6 @@ import {
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
-import { ParentGateScreen } from '@/components/parent-gate/ParentGateScreen';
 import { COMMON_STRINGS } from '@/data/strings/commonStrings';
 import { GATE_STRINGS } from '@/data/strings/gateStrings';
 import type { RouteParams } from '@/hooks/useAppNavigation';
@@ -74,7 +73,7 @@ export function AppNavigator(): ReactElement {
         {childScreens}
         <Stack.Screen
           name="ParentGate"
-          getComponent={() => ParentGateScreen}
+          getComponent={() => require('@/components/parent-gate/ParentGateScreen').ParentGateScreen}
           options={{ title: GATE_STRINGS.title }}
         />
         {adultScreens}

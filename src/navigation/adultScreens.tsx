@@ -1,10 +1,3 @@
-import { AboutScreen } from '@/components/about/AboutScreen';
-import { AdultHomeScreen } from '@/components/adult-home/AdultHomeScreen';
-import { FeedbackScreen } from '@/components/feedback/FeedbackScreen';
-import { LicensesScreen } from '@/components/licenses/LicensesScreen';
-import { ProfileEditorScreen } from '@/components/profile-editor/ProfileEditorScreen';
-import { ProfilesScreen } from '@/components/profiles/ProfilesScreen';
-import { SettingsScreen } from '@/components/settings/SettingsScreen';
 import { ABOUT_STRINGS } from '@/data/strings/aboutStrings';
 import { ADULT_HOME_STRINGS } from '@/data/strings/adultHomeStrings';
 import { COMMON_STRINGS } from '@/data/strings/commonStrings';
@@ -18,39 +11,41 @@ export const adultScreens = (
   <Stack.Group>
     <Stack.Screen
       name="AdultHome"
-      getComponent={() => AdultHomeScreen}
+      getComponent={() => require('@/components/adult-home/AdultHomeScreen').AdultHomeScreen}
       options={{ title: ADULT_HOME_STRINGS.title }}
     />
     <Stack.Screen
       name="Profiles"
-      getComponent={() => ProfilesScreen}
+      getComponent={() => require('@/components/profiles/ProfilesScreen').ProfilesScreen}
       options={{ title: PROFILE_STRINGS.listTitle }}
     />
     <Stack.Screen
       name="ProfileEditor"
-      getComponent={() => ProfileEditorScreen}
+      getComponent={() =>
+        require('@/components/profile-editor/ProfileEditorScreen').ProfileEditorScreen
+      }
       options={({ route }) => ({
         title: route.params?.childId ? PROFILE_STRINGS.editTitle : COMMON_STRINGS.addChild,
       })}
     />
     <Stack.Screen
       name="Settings"
-      getComponent={() => SettingsScreen}
+      getComponent={() => require('@/components/settings/SettingsScreen').SettingsScreen}
       options={{ title: SETTINGS_STRINGS.title }}
     />
     <Stack.Screen
       name="Feedback"
-      getComponent={() => FeedbackScreen}
+      getComponent={() => require('@/components/feedback/FeedbackScreen').FeedbackScreen}
       options={{ title: FEEDBACK_STRINGS.title }}
     />
     <Stack.Screen
       name="About"
-      getComponent={() => AboutScreen}
+      getComponent={() => require('@/components/about/AboutScreen').AboutScreen}
       options={{ title: ABOUT_STRINGS.title }}
     />
     <Stack.Screen
       name="Licenses"
-      getComponent={() => LicensesScreen}
+      getComponent={() => require('@/components/licenses/LicensesScreen').LicensesScreen}
       options={{ title: ABOUT_STRINGS.licenses }}
     />
   </Stack.Group>

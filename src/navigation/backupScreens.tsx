@@ -1,6 +1,3 @@
-import { BackupScreen } from '@/components/backup/BackupScreen';
-import { ImportScreen } from '@/components/backup/ImportScreen';
-import { StationShareScreen } from '@/components/backup/StationShareScreen';
 import { BACKUP_STRINGS } from '@/data/strings/backupStrings';
 
 import { Stack } from './routes';
@@ -9,22 +6,22 @@ export const backupScreens = (
   <>
     <Stack.Screen
       name="Backup"
-      getComponent={() => BackupScreen}
+      getComponent={() => require('@/components/backup/BackupScreen').BackupScreen}
       options={{ title: BACKUP_STRINGS.backupTitle }}
     />
     <Stack.Screen
       name="Restore"
-      getComponent={() => ImportScreen}
+      getComponent={() => require('@/components/backup/ImportScreen').ImportScreen}
       options={{ title: BACKUP_STRINGS.restoreTitle }}
     />
     <Stack.Screen
       name="StationImport"
-      getComponent={() => ImportScreen}
+      getComponent={() => require('@/components/backup/ImportScreen').ImportScreen}
       options={{ title: BACKUP_STRINGS.stationImportTitle }}
     />
     <Stack.Screen
       name="StationShare"
-      getComponent={() => StationShareScreen}
+      getComponent={() => require('@/components/backup/StationShareScreen').StationShareScreen}
       options={{ title: BACKUP_STRINGS.shareTitle }}
     />
   </>

@@ -1,8 +1,4 @@
-import { PlayerScreen } from '@/components/player/PlayerScreen';
 import { ProfilePickerScreen } from '@/components/profile-picker/ProfilePickerScreen';
-import { RailMapScreen } from '@/components/rail-map/RailMapScreen';
-import { StationCompleteScreen } from '@/components/station-complete/StationCompleteScreen';
-import { StationIntroScreen } from '@/components/station-intro/StationIntroScreen';
 import type { RouteParams } from '@/hooks/useAppNavigation';
 
 import { Stack } from './routes';
@@ -18,10 +14,26 @@ export const CHILD_ROUTE_NAMES: (keyof RouteParams)[] = [
 // The swipe back is off, since it would compete with dragging the map and the cards.
 export const childScreens = (
   <Stack.Group screenOptions={{ headerShown: false, animation: 'fade', gestureEnabled: false }}>
-    <Stack.Screen name="ProfilePicker" getComponent={() => ProfilePickerScreen} />
-    <Stack.Screen name="RailMap" getComponent={() => RailMapScreen} />
-    <Stack.Screen name="StationIntro" getComponent={() => StationIntroScreen} />
-    <Stack.Screen name="Player" getComponent={() => PlayerScreen} />
-    <Stack.Screen name="StationComplete" getComponent={() => StationCompleteScreen} />
+    <Stack.Screen name="ProfilePicker" component={ProfilePickerScreen} />
+    <Stack.Screen
+      name="RailMap"
+      getComponent={() => require('@/components/rail-map/RailMapScreen').RailMapScreen}
+    />
+    <Stack.Screen
+      name="StationIntro"
+      getComponent={() =>
+        require('@/components/station-intro/StationIntroScreen').StationIntroScreen
+      }
+    />
+    <Stack.Screen
+      name="Player"
+      getComponent={() => require('@/components/player/PlayerScreen').PlayerScreen}
+    />
+    <Stack.Screen
+      name="StationComplete"
+      getComponent={() =>
+        require('@/components/station-complete/StationCompleteScreen').StationCompleteScreen
+      }
+    />
   </Stack.Group>
 );

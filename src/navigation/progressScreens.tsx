@@ -1,6 +1,3 @@
-import { GroupOverviewScreen } from '@/components/group-overview/GroupOverviewScreen';
-import { PracticeSetupScreen } from '@/components/practice-setup/PracticeSetupScreen';
-import { ProgressScreen } from '@/components/progress/ProgressScreen';
 import { OVERVIEW_STRINGS } from '@/data/strings/overviewStrings';
 import { PRACTICE_STRINGS } from '@/data/strings/practiceStrings';
 import { PROGRESS_STRINGS } from '@/data/strings/progressStrings';
@@ -11,17 +8,21 @@ export const progressScreens = (
   <Stack.Group>
     <Stack.Screen
       name="Progress"
-      getComponent={() => ProgressScreen}
+      getComponent={() => require('@/components/progress/ProgressScreen').ProgressScreen}
       options={{ title: PROGRESS_STRINGS.title }}
     />
     <Stack.Screen
       name="GroupOverview"
-      getComponent={() => GroupOverviewScreen}
+      getComponent={() =>
+        require('@/components/group-overview/GroupOverviewScreen').GroupOverviewScreen
+      }
       options={{ title: OVERVIEW_STRINGS.title }}
     />
     <Stack.Screen
       name="PracticeSetup"
-      getComponent={() => PracticeSetupScreen}
+      getComponent={() =>
+        require('@/components/practice-setup/PracticeSetupScreen').PracticeSetupScreen
+      }
       options={{ title: PRACTICE_STRINGS.title }}
     />
   </Stack.Group>

@@ -1,7 +1,3 @@
-import { ItemEditorScreen } from '@/components/item-editor/ItemEditorScreen';
-import { MyStationsScreen } from '@/components/my-stations/MyStationsScreen';
-import { StationEditorScreen } from '@/components/station-editor/StationEditorScreen';
-import { WordLibraryScreen } from '@/components/word-library/WordLibraryScreen';
 import { STATION_STRINGS } from '@/data/strings/stationEditorStrings';
 
 import { Stack } from './routes';
@@ -10,18 +6,23 @@ export const stationEditorScreens = (
   <Stack.Group>
     <Stack.Screen
       name="MyStations"
-      getComponent={() => MyStationsScreen}
+      getComponent={() => require('@/components/my-stations/MyStationsScreen').MyStationsScreen}
       options={{ title: STATION_STRINGS.listTitle }}
     />
     <Stack.Screen
       name="StationEditor"
-      getComponent={() => StationEditorScreen}
+      getComponent={() =>
+        require('@/components/station-editor/StationEditorScreen').StationEditorScreen
+      }
       options={{ title: STATION_STRINGS.editTitle }}
     />
-    <Stack.Screen name="ItemEditor" getComponent={() => ItemEditorScreen} />
+    <Stack.Screen
+      name="ItemEditor"
+      getComponent={() => require('@/components/item-editor/ItemEditorScreen').ItemEditorScreen}
+    />
     <Stack.Screen
       name="WordLibrary"
-      getComponent={() => WordLibraryScreen}
+      getComponent={() => require('@/components/word-library/WordLibraryScreen').WordLibraryScreen}
       options={{ title: STATION_STRINGS.builtInWords }}
     />
   </Stack.Group>

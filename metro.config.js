@@ -1,3 +1,0 @@
-const createMetroConfig = require('./scripts/createMetroConfig');
-
-module.exports = createMetroConfig(__dirname);
