@@ -97,6 +97,8 @@ export const JOURNEY_SCENARIOS: Scenario[] = [
         await preview.getControl('ניסיון נוסף').waitFor();
         await capture(stateName);
       };
+      // The picker's title arrives in its last render, which the fault must not interrupt.
+      await page.getByRole('heading').waitFor();
       await page.evaluate(RENDER_FAULT_SCRIPT);
       await preview.tap(CHILD_NAME);
       await captureRecovery('render-failed');
