@@ -1,4 +1,4 @@
-import { memoize } from '@/domain/rounds/collections';
+import { memoize } from '@/domain/collections';
 import { toAssetUri } from '@/domain/schemas/mediaUri';
 import type {
   DeletionTask,
@@ -103,4 +103,9 @@ const getCachedContent = memoize(createContent);
 export function getBuiltInContent(stationId: string): StationContent | null {
   const file = STATION_FILES.find(({ id }) => id === stationId);
   return file ? getCachedContent(file) : null;
+}
+
+/** In their order on the rail map. */
+export function getBuiltInContents(): StationContent[] {
+  return BUILT_IN_STATIONS.flatMap(({ id }) => getBuiltInContent(id) ?? []);
 }

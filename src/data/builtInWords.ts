@@ -1,6 +1,6 @@
+import { memoize } from '@/domain/collections';
 import type { BuiltInWord } from '@/domain/editor/builtInWord';
 import { stripPoints } from '@/domain/phonology/normalizeHebrew';
-import { memoize } from '@/domain/rounds/collections';
 
 import { getBuiltInContent } from './builtInStations';
 import { createLexiconItem, LEXICON } from './lexicon';

@@ -1,4 +1,4 @@
-import { sortBy } from './rounds/collections';
+import { sortBy } from './collections';
 import type { RandomSource } from './rounds/round';
 
 /** Returns a deterministic source for the 32-bit integer `seed` (the SplitMix32 algorithm). */

@@ -2,41 +2,23 @@ import type { ItemDraft } from '@/domain/schemas/draft';
 import type { Feedback } from '@/domain/schemas/feedback';
 import type { CustomStation, Item } from '@/domain/schemas/station';
 
+import { buildItem } from './items';
+import { buildCustomStation } from './stations';
+
 const CREATED_AT = '2026-09-01T09:00:00.000Z';
 
 /** Returns an item whose photo and two recordings are media files named after `id`. */
 export function buildRecordedItem(id: string, overrides: Partial<Item> = {}): Item {
-  return {
-    id,
-    stationId: 'family',
-    word: 'סבתא',
-    imageUri: `media:${id}.jpg`,
-    audioUri: `media:${id}.m4a`,
-    segmentedAudioUri: `media:${id}-segmented.m4a`,
-    unitCount: 3,
-    openingUnit: 'sa',
-    closingUnit: 'ta',
-    rhymeGroup: null,
-    ...overrides,
-  };
+  const sounds = { unitCount: 3, openingUnit: 'sa', closingUnit: 'ta' };
+  return buildItem({ id, stationId: 'family', word: 'סבתא', ...sounds, ...overrides });
 }
 
 /** The items have the ids `<stationId>-1`, `<stationId>-2` and so on. */
 export function buildRecordedStation(stationId = 'family', itemCount = 4): CustomStation {
-  return {
-    station: {
-      id: stationId,
-      title: 'המשפחה שלי',
-      iconId: 'sun',
-      builtIn: false,
-      order: 100,
-      hasDeletion: false,
-      createdAt: CREATED_AT,
-    },
-    items: Array.from({ length: itemCount }, (_, index) =>
-      buildRecordedItem(`${stationId}-${index + 1}`, { stationId, unitCount: (index % 4) + 2 }),
-    ),
-  };
+  const items = Array.from({ length: itemCount }, (_, index) =>
+    buildRecordedItem(`${stationId}-${index + 1}`, { unitCount: (index % 4) + 2 }),
+  );
+  return buildCustomStation(items, { id: stationId, title: 'המשפחה שלי', createdAt: CREATED_AT });
 }
 
 export function buildUnsavedItem(overrides: Partial<ItemDraft> = {}): ItemDraft {

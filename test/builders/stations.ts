@@ -1,4 +1,4 @@
-import { BUILT_IN_STATIONS, getBuiltInContent } from '@/data/builtInStations';
+import { getBuiltInContent } from '@/data/builtInStations';
 import {
   toStationContent,
   type CustomStation,
@@ -44,8 +44,4 @@ export function requireBuiltInContent(stationId: string): StationContent {
   const content = getBuiltInContent(stationId);
   if (!content) throw new Error(`No built-in station has the id "${stationId}"`);
   return content;
-}
-
-export function getAllBuiltInContents(): StationContent[] {
-  return BUILT_IN_STATIONS.map(({ id }) => requireBuiltInContent(id));
 }

@@ -1,9 +1,9 @@
+import { getBuiltInContents } from '@/data/builtInStations';
 import { createSeededRandom } from '@/domain/random';
 import { buildRounds } from '@/domain/rounds/buildRounds';
 import type { Round } from '@/domain/rounds/round';
 import { EXERCISE_TYPES, LEVELS, type ExerciseType, type Level } from '@/domain/schemas/exercise';
 import type { StationContent } from '@/domain/schemas/station';
-import { getAllBuiltInContents } from '@test/builders/stations';
 
 import { listSeeds } from './roundInspection';
 
@@ -16,7 +16,7 @@ export interface Sample {
 }
 
 const REPLAY_COUNT = 20;
-export const CONTENTS = getAllBuiltInContents();
+export const CONTENTS = getBuiltInContents();
 const random = createSeededRandom(1);
 
 /** Every built-in station, exercise and level. */

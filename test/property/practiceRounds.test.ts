@@ -1,16 +1,16 @@
+import { getBuiltInContents } from '@/data/builtInStations';
 import { CONSONANTS } from '@/domain/phonology/letters';
 import { createSeededRandom } from '@/domain/random';
 import { buildPracticeRounds, getPracticeConsonants } from '@/domain/rounds/practiceRounds';
 import type { Round } from '@/domain/rounds/round';
 import { EXERCISE_TYPES, LEVELS } from '@/domain/schemas/exercise';
 import type { PracticePlan } from '@/domain/schemas/practice';
-import { getAllBuiltInContents } from '@test/builders/stations';
 
 import { getSound, stripVowel } from './phonologyOracle';
 import { listAnswers, listSeeds } from './roundInspection';
 import { listViolations } from './roundViolations';
 
-const CONTENTS = getAllBuiltInContents();
+const CONTENTS = getBuiltInContents();
 
 function buildReplays(plan: PracticePlan, seedCount: number): Round[][] {
   return LEVELS.flatMap((level) =>

@@ -1,3 +1,4 @@
+import { getBuiltInContents } from '@/data/builtInStations';
 import { addAttempt, EMPTY_SUMMARY, type LearningSummary } from '@/domain/progress/learningSummary';
 import { getLevel } from '@/domain/progress/levels';
 import { getReviewWeights } from '@/domain/progress/reviewWeights';
@@ -11,11 +12,10 @@ import { EXERCISE_TYPES, type ExerciseType } from '@/domain/schemas/exercise';
 import type { Group } from '@/domain/schemas/profile';
 import type { StationContent } from '@/domain/schemas/station';
 import { buildAttempt } from '@test/builders/attempts';
-import { getAllBuiltInContents } from '@test/builders/stations';
 
 import type { SimulatedChild } from './simulatedChildren';
 
-export const BUILT_IN_CONTENTS = getAllBuiltInContents();
+export const BUILT_IN_CONTENTS = getBuiltInContents();
 
 export interface Simulation {
   child: SimulatedChild;

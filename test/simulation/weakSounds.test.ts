@@ -1,6 +1,6 @@
+import { groupBy, sortBy } from '@/domain/collections';
 import { getConsonant } from '@/domain/phonology/phonemes';
 import { getWeakSounds } from '@/domain/progress/soundInsights';
-import { groupBy, sortBy } from '@/domain/rounds/collections';
 import { GROUPS } from '@/domain/schemas/profile';
 
 import { measureRate } from './measureRate';

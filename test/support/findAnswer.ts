@@ -1,7 +1,6 @@
+import { getBuiltInContents } from '@/data/builtInStations';
 import { createLexiconItem, LEXICON } from '@/data/lexicon';
 import type { Item } from '@/domain/schemas/station';
-
-import { getAllBuiltInContents } from '../builders/stations';
 
 /** The label of the control to tap, or the labels of a card and of where to drop it. */
 export type Answer = [string] | [string, string];
@@ -11,7 +10,7 @@ export interface Answers {
   wrong: Answer;
 }
 
-const CONTENTS = getAllBuiltInContents();
+const CONTENTS = getBuiltInContents();
 const LEXICON_ITEMS = LEXICON.map((entry) => createLexiconItem(entry, 'lexicon'));
 const SOUND_FIELDS = {
   rhyme: 'rhymeGroup',
@@ -39,8 +38,9 @@ function findChoiceLabel(exerciseType: string, clips: string[]): string {
 function splitAnswers(candidates: Answer[], isCorrect: (answer: Answer) => boolean): Answers {
   const correct = candidates.find(isCorrect);
   const wrong = candidates.find((answer) => !isCorrect(answer));
-  if (!correct || !wrong)
-    throw new Error(`Expected a right and a wrong answer in ${JSON.stringify(candidates)}`);
+  if (!correct || !wrong) {
+    throw new Error(`Expected a correct and a wrong answer in ${JSON.stringify(candidates)}`);
+  }
   return { correct, wrong };
 }
 

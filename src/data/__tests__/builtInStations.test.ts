@@ -1,7 +1,6 @@
 import { itemSchema, stationSchema } from '@/domain/schemas/station';
-import { getAllBuiltInContents } from '@test/builders/stations';
 
-import { BUILT_IN_STATIONS, getBuiltInContent } from '../builtInStations';
+import { BUILT_IN_STATIONS, getBuiltInContent, getBuiltInContents } from '../builtInStations';
 import { getLexiconEntry } from '../lexicon';
 
 test('the stations are listed in their order on the map', () => {
@@ -16,7 +15,7 @@ test('every station satisfies the station schema', () => {
 });
 
 test('every item satisfies the item schema', () => {
-  const items = getAllBuiltInContents().flatMap((content) => [
+  const items = getBuiltInContents().flatMap((content) => [
     ...content.items,
     ...content.deletionItems,
   ]);

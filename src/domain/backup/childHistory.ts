@@ -1,3 +1,4 @@
+import { sortBy } from '../collections';
 import type { ChildRecord } from '../progress/childRecord';
 import { addAttempt, EMPTY_SUMMARY } from '../progress/learningSummary';
 import type { Attempt } from '../schemas/attempt';
@@ -11,10 +12,7 @@ export interface ChildHistory {
 
 /** Returns a copy, oldest first. Values with equal timestamps keep their order. */
 export function sortByTime<T>(values: readonly T[], getTimestamp: (value: T) => string): T[] {
-  return values
-    .map((value) => ({ value, time: Date.parse(getTimestamp(value)) }))
-    .sort((first, second) => first.time - second.time)
-    .map(({ value }) => value);
+  return sortBy(values, (value) => Date.parse(getTimestamp(value)));
 }
 
 export function buildChildRecord(history: ChildHistory): ChildRecord {

@@ -1,5 +1,5 @@
+import { sortBy } from '../collections';
 import { stripPoints } from '../phonology/normalizeHebrew';
-import { sortBy } from '../rounds/collections';
 import type { Item } from '../schemas/station';
 
 /** A lexicon word, with its bundled picture and clips. */

@@ -1,7 +1,7 @@
 import type { WordAnalysis } from './analyzeWord';
+import { groupBy } from '../collections';
 import { stripPoints } from '../phonology/normalizeHebrew';
 import { getRhymeGroup, getUnits, getVowel } from '../phonology/phonemes';
-import { groupBy } from '../rounds/collections';
 import type { Item } from '../schemas/station';
 
 export interface RhymeTag {

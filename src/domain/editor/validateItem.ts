@@ -1,7 +1,7 @@
 import { analyzeWord, isSameWord, type WordError } from './analyzeWord';
 import { getKnownItem, haveSameSounds, type EditorContext } from './itemDraft';
+import { groupBy, memoize } from '../collections';
 import { stripPoints } from '../phonology/normalizeHebrew';
-import { groupBy, memoize } from '../rounds/collections';
 import type { ItemDraft } from '../schemas/draft';
 import { MAX_ITEM_COUNT, type Item } from '../schemas/station';
 import { cleanSingleLineText } from '../userText';

@@ -1,8 +1,6 @@
 import { normalizeHebrew } from './normalizeHebrew';
 import { getConsonant, getVowel, type Vowel } from './phonemes';
 
-export { VOWELS } from './phonemes';
-
 /** The letters that spell each consonant, the usual one first, in Hebrew alphabetical order. */
 const LETTERS_BY_CONSONANT: Record<string, string[]> = {
   '?': ['א', 'ע'],

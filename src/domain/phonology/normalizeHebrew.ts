@@ -31,11 +31,6 @@ export function stripPoints(text: string): string {
   return normalizeHebrew(text).replace(POINTS, '');
 }
 
-/** Returns true if `text` has at least one vowel point, dagesh, shin dot or sin dot. */
-export function isPointed(text: string): boolean {
-  return stripPoints(text) !== normalizeHebrew(text);
-}
-
 /** Splits `word` into Hebrew letters, each with its points and geresh. Drops other characters. */
 export function splitLetters(word: string): string[] {
   return normalizeHebrew(word).match(LETTER_WITH_MARKS) ?? [];

@@ -1,3 +1,4 @@
+import { sumScores } from './accuracy';
 import type { ExerciseType } from '../schemas/exercise';
 import type { Score, StationProgress } from '../schemas/stationProgress';
 
@@ -53,10 +54,7 @@ export function completeExercise(
 ): StationProgress {
   const completedTypes = [...progress.completedTypes, pass.exerciseType];
   const currentType = findUnfinishedType(plan, completedTypes);
-  const runScore = {
-    roundCount: progress.runScore.roundCount + pass.score.roundCount,
-    firstTryCount: progress.runScore.firstTryCount + pass.score.firstTryCount,
-  };
+  const runScore = sumScores([progress.runScore, pass.score]);
   const stars = currentType ? progress.stars : Math.max(progress.stars, getStarCount(runScore));
   return { ...progress, completedTypes, currentType, runScore, stars, updatedAt: pass.at };
 }

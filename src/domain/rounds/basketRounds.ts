@@ -2,7 +2,7 @@ import type { Sound } from '../phonology/contrast';
 import { formatSound, formatSoundWithLetter } from '../phonology/letters';
 import { shuffle, shuffleWeighted } from '../random';
 import { getDrawWeight, type BuildContext } from './buildContext';
-import { groupBy, sortBy } from './collections';
+import { groupBy, sortBy } from '../collections';
 import { fillSlots, type Slot } from './fillSlots';
 import { getWordPenalty, LEVEL_PREFERENCES } from './levelPreferences';
 import { areMismatching, type SoundRule } from './matchRules';

@@ -1,6 +1,6 @@
 import { shuffle, shuffleWeighted } from '../random';
 import { getDrawWeight, type BuildContext } from './buildContext';
-import { groupBy, sortBy } from './collections';
+import { groupBy, sortBy } from '../collections';
 import { createDistractorSlot } from './distractorSlots';
 import { fillSlots, type Slot } from './fillSlots';
 import { getWordPenalty, LEVEL_PREFERENCES } from './levelPreferences';

@@ -2,7 +2,7 @@ import { splitLetters } from '../phonology/normalizeHebrew';
 import { getUnits } from '../phonology/phonemes';
 import { shuffle, shuffleWeighted } from '../random';
 import { getDrawWeight, type BuildContext } from './buildContext';
-import { groupBy, sortBy, uniqueBy } from './collections';
+import { groupBy, sortBy, uniqueBy } from '../collections';
 import { getSentencePenalty, getWordPenalty } from './levelPreferences';
 import type { SegmentRound, WordCountRound } from './round';
 import { isStableAcrossPronunciations, type Word } from './word';

@@ -1,7 +1,7 @@
 import { shuffle, shuffleWeighted } from '../random';
 import { MIN_CHOICE_DISTRACTOR_COUNT } from './blendRounds';
 import { getDrawWeight, type BuildContext } from './buildContext';
-import { uniqueBy } from './collections';
+import { uniqueBy } from '../collections';
 import { LEVEL_PREFERENCES } from './levelPreferences';
 import { createOptionArranger } from './optionOrder';
 import type { DeletionRound } from './round';

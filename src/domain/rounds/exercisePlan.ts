@@ -1,6 +1,6 @@
 import { createSeededRandom } from '../random';
 import { buildRounds } from './buildRounds';
-import { memoize } from './collections';
+import { memoize } from '../collections';
 import { EXERCISE_TYPES, MIN_ROUND_COUNT, type ExerciseType } from '../schemas/exercise';
 import { MIN_PLAYABLE_ITEM_COUNT, type StationContent } from '../schemas/station';
 

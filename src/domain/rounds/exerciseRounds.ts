@@ -1,7 +1,7 @@
 import { buildBasketRounds } from './basketRounds';
 import { buildBlendRounds } from './blendRounds';
 import { drawReviewConsonants, type BuildContext } from './buildContext';
-import { groupBy } from './collections';
+import { groupBy } from '../collections';
 import { buildSegmentRounds, buildWordCountRounds } from './countRounds';
 import { buildDeletionRounds, getDeletions, type Deletion } from './deletionRounds';
 import { getRhymeRule, getSoundRule, type SoundRule } from './matchRules';

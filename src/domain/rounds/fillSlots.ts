@@ -1,4 +1,4 @@
-import { sortBy } from './collections';
+import { sortBy } from '../collections';
 
 /**
  * Returns the penalty of `candidate` for one option of a round, given the options `chosen` so

@@ -1,5 +1,5 @@
+import { sortBy } from '../collections';
 import { shuffle } from '../random';
-import { sortBy } from './collections';
 import type { RandomSource } from './round';
 
 export type OptionArranger = <T>(answers: T[], distractors: T[]) => T[];

@@ -1,7 +1,7 @@
 import { getConsonant } from '../phonology/phonemes';
 import { shuffle, shuffleWeighted } from '../random';
 import { getDrawWeight, type BuildContext } from './buildContext';
-import { groupBy, sortBy } from './collections';
+import { groupBy, sortBy } from '../collections';
 import { getWordPenalty } from './levelPreferences';
 import { areMatching, type MatchRule } from './matchRules';
 import { createOptionArranger } from './optionOrder';

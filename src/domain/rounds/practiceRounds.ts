@@ -1,6 +1,6 @@
 import { createSeededRandom } from '../random';
 import type { BuildContext } from './buildContext';
-import { groupBy, uniqueBy } from './collections';
+import { groupBy, uniqueBy } from '../collections';
 import { getDeletions } from './deletionRounds';
 import { buildExerciseRounds, buildSoundRounds, type RoundSource } from './exerciseRounds';
 import { getSoundRule, OPENING_CONSONANT_RULE, type SoundRule } from './matchRules';

@@ -1,4 +1,4 @@
-import { memoize } from './collections';
+import { memoize } from '../collections';
 import { getConfusionClass, type Sound } from '../phonology/contrast';
 import { stripPoints } from '../phonology/normalizeHebrew';
 import { getConsonant, getUnits, getVowel, type Vowel } from '../phonology/phonemes';

@@ -1,5 +1,6 @@
 import { unitSchema } from '../../schemas/station';
-import { CONSONANTS, formatSound, getClosingLetter, getOpeningLetter, VOWELS } from '../letters';
+import { CONSONANTS, formatSound, getClosingLetter, getOpeningLetter } from '../letters';
+import { VOWELS } from '../phonemes';
 
 const ALL_SOUNDS = CONSONANTS.flatMap((consonant) =>
   ['', ...VOWELS].map((vowel) => consonant + vowel),

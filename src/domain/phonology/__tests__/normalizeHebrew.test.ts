@@ -1,4 +1,4 @@
-import { isPointed, normalizeHebrew, splitLetters, stripPoints } from '../normalizeHebrew';
+import { normalizeHebrew, splitLetters, stripPoints } from '../normalizeHebrew';
 
 const BET_PATACH_DAGESH = 'ב\u05B7\u05BC';
 
@@ -34,15 +34,6 @@ describe('normalizeHebrew', () => {
 
 test('stripPoints keeps the letters and the geresh', () => {
   expect(stripPoints('ג׳ִירָפָה')).toBe('ג׳ירפה');
-});
-
-test.each([
-  ['שָׁלוֹם', true],
-  ['סוּס', true],
-  ['שלום', false],
-  ['ג׳יפ', false],
-])('isPointed(%s) is %s', (text, expected) => {
-  expect(isPointed(text)).toBe(expected);
 });
 
 test('splitLetters keeps each letter with its marks', () => {

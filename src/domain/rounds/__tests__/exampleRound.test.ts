@@ -1,9 +1,6 @@
+import { getBuiltInContents } from '@/data/builtInStations';
 import { buildItems } from '@test/builders/items';
-import {
-  buildStationContent,
-  getAllBuiltInContents,
-  requireBuiltInContent,
-} from '@test/builders/stations';
+import { buildStationContent, requireBuiltInContent } from '@test/builders/stations';
 import { listAnswers, listOptions } from '@test/property/roundInspection';
 
 import { createSeededRandom } from '../../random';
@@ -13,7 +10,7 @@ import { buildPracticeRounds } from '../practiceRounds';
 import type { Round, RoundOptions } from '../round';
 import { getTargetSound } from '../roundTargets';
 
-const BUILT_IN_CONTENTS = getAllBuiltInContents();
+const BUILT_IN_CONTENTS = getBuiltInContents();
 const jungle = requireBuiltInContent('jungle');
 
 function createOptions(): RoundOptions {

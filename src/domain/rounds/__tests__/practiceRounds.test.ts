@@ -1,5 +1,6 @@
+import { getBuiltInContents } from '@/data/builtInStations';
 import { buildItems } from '@test/builders/items';
-import { buildStationContent, getAllBuiltInContents } from '@test/builders/stations';
+import { buildStationContent } from '@test/builders/stations';
 
 import { createSeededRandom } from '../../random';
 import type { PracticePlan } from '../../schemas/practice';
@@ -8,7 +9,7 @@ import { buildPracticeRounds, getPracticeConsonants } from '../practiceRounds';
 import type { Round } from '../round';
 import { getTargetSound } from '../roundTargets';
 
-const BUILT_IN_CONTENTS = getAllBuiltInContents();
+const BUILT_IN_CONTENTS = getBuiltInContents();
 
 function buildPractice(contents: StationContent[], plan: Partial<PracticePlan>): Round[] {
   return buildPracticeRounds(
