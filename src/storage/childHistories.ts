@@ -6,7 +6,6 @@ import {
   sortByTime,
   type ChildHistory,
 } from '@/domain/backup/childHistory';
-import { getNewValues } from '@/domain/backup/merge';
 import {
   applyRecordChange,
   childRecordSchema,
@@ -18,7 +17,7 @@ import { attemptSchema, type Attempt } from '@/domain/schemas/attempt';
 
 import { getChunkPrefix, getRecordKey } from './keys';
 import { getKeysWithPrefix } from './keyValueStorage';
-import { parseJson } from './parseJson';
+import { recoverRecord } from './recordRecovery';
 import type { ValidatedStorage } from './validatedStorage';
 
 const CHUNK_LENGTH = 100;
@@ -35,15 +34,6 @@ const headSchema = z.object({
 });
 type Head = z.infer<typeof headSchema>;
 
-/** Reads whichever parts of an invalid head are still valid. */
-const partialHeadSchema = z.object({
-  record: z.object({
-    progressByStation: childRecordSchema.shape.progressByStation.catch({}),
-    demonstratedTypes: childRecordSchema.shape.demonstratedTypes.catch([]),
-  }),
-  tail: chunkSchema.catch([]),
-});
-
 const EMPTY_HEAD: Head = { record: EMPTY_CHILD_RECORD, chunkCount: 0, tail: [] };
 
 async function readChunks(
@@ -59,24 +49,17 @@ async function readChunks(
   return attempts;
 }
 
-/** Combines the chunks with the readable parts of `headText`. Returns null when there are none. */
+/** Reads every chunk, so its time grows with the history. The next write stores the result. */
 async function recoverHead(
   storage: ValidatedStorage,
   childId: string,
   headText: string,
-): Promise<Head | null> {
+): Promise<Head> {
   const prefix = getChunkPrefix(childId);
   const chunkKeys = await getKeysWithPrefix(storage.raw, prefix);
   const chunkCount = Math.max(0, ...chunkKeys.map((key) => Number(key.slice(prefix.length)) + 1));
-  const partialHead = parseJson(headText, partialHeadSchema);
-  if (partialHead === null && chunkCount === 0) return null;
-
   const chunkedAttempts = await readChunks(storage, childId, chunkCount);
-  const tail = getNewValues(chunkedAttempts, partialHead?.tail ?? []);
-  const { progressByStation, demonstratedTypes } = partialHead?.record ?? EMPTY_CHILD_RECORD;
-  const attempts = [...chunkedAttempts, ...tail];
-  const record = buildChildRecord({ progressByStation, demonstratedTypes, attempts });
-  return { record, chunkCount, tail };
+  return { ...(await recoverRecord(storage, childId, headText, chunkedAttempts)), chunkCount };
 }
 
 async function readHead(storage: ValidatedStorage, childId: string): Promise<Head | null> {

@@ -1,4 +1,5 @@
 import type { Attempt } from '@/domain/schemas/attempt';
+import { ROUNDS_PER_EXERCISE, type ExerciseType } from '@/domain/schemas/exercise';
 import type { StationProgress } from '@/domain/schemas/stationProgress';
 
 const FIRST_ATTEMPT_AT = '2026-09-02T08:00:00.000Z';
@@ -28,11 +29,21 @@ export function buildAttempts(count: number, overrides: Partial<Attempt> = {}): 
   const startTime = Date.parse(overrides.at ?? FIRST_ATTEMPT_AT);
   return Array.from({ length: count }, (_, index) =>
     buildAttempt({
-      roundIndex: index % 5,
+      roundIndex: index % ROUNDS_PER_EXERCISE,
       ...overrides,
       id: `${overrides.id ?? 'attempt'}-${index + 1}`,
       at: new Date(startTime + index * ATTEMPT_INTERVAL_MS).toISOString(),
     }),
+  );
+}
+
+/** Returns one complete pass of each of `exerciseTypes`, in that order. */
+export function buildRunAttempts(
+  exerciseTypes: readonly ExerciseType[],
+  overrides: Partial<Attempt> = {},
+): Attempt[] {
+  return exerciseTypes.flatMap((exerciseType) =>
+    buildAttempts(ROUNDS_PER_EXERCISE, { id: exerciseType, exerciseType, ...overrides }),
   );
 }
 
