@@ -3,6 +3,7 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { runConcurrently } from './common/runConcurrently';
 import { getChromiumLaunchOptions } from './preview/chromium';
 import { PROJECT_DIRECTORY } from './preview/expoCli';
 import { exportPreview } from './preview/exportPreview';
@@ -25,22 +26,16 @@ const { values: options } = parseArgs({
 
 async function runJobs(jobs: Job[], previewUrl: string): Promise<void> {
   const browser = await chromium.launch(getChromiumLaunchOptions());
-  const queue = [...jobs];
-
-  async function runWorker(): Promise<void> {
-    for (let job = queue.shift(); job; job = queue.shift()) {
-      const title = `${job.scenario.name} at ${job.device.size}`;
-      try {
-        await runJob(browser, previewUrl, job, options.output);
-        console.log(`Captured ${title}`);
-      } catch (error) {
-        console.error(`Failed to capture ${title}:`, error);
-        process.exitCode = 1;
-      }
+  await runConcurrently(jobs, WORKER_COUNT, async (job) => {
+    const title = `${job.scenario.name} at ${job.device.size}`;
+    try {
+      await runJob(browser, previewUrl, job, options.output);
+      console.log(`Captured ${title}`);
+    } catch (error) {
+      console.error(`Failed to capture ${title}:`, error);
+      process.exitCode = 1;
     }
-  }
-
-  await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker));
+  });
   await browser.close();
 }
 

@@ -1,11 +1,10 @@
-import fs from 'node:fs';
-import os from 'node:os';
 import path from 'node:path';
 
 import { findBundleProblems, formatSizes } from './bundle/bundleChecks';
 import { exportBundles, listRequiredAssets } from './bundle/exportBundles';
 import { findNativeProjectProblems } from './bundle/nativeProjectChecks';
 import { prebuildNativeProjects } from './bundle/prebuildNativeProjects';
+import { runInTemporaryDirectory } from './common/temporaryDirectory';
 
 async function findProblems(temporaryDirectory: string): Promise<string[]> {
   const requiredAssets = listRequiredAssets();
@@ -22,14 +21,9 @@ async function findProblems(temporaryDirectory: string): Promise<string[]> {
 }
 
 async function checkBundle(): Promise<void> {
-  const temporaryDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'tslili-bundle-'));
-  try {
-    const problems = await findProblems(temporaryDirectory);
-    if (problems.length > 0) throw new Error(problems.join('\n'));
-    console.log('The bundles and the native projects pass every check.');
-  } finally {
-    fs.rmSync(temporaryDirectory, { recursive: true, force: true });
-  }
+  const problems = await runInTemporaryDirectory(findProblems);
+  if (problems.length > 0) throw new Error(problems.join('\n'));
+  console.log('The bundles and the native projects pass every check.');
 }
 
 checkBundle().catch((error: Error) => {

@@ -5,8 +5,9 @@ import { readContent } from './content/readContent';
 function checkContent(): void {
   const content = readContent();
   const errors = findContentErrors(content);
-  if (errors.length > 0)
+  if (errors.length > 0) {
     throw new Error(`Content errors (${errors.length}):\n${errors.join('\n')}`);
+  }
 
   const { lexicon, stations } = content;
   const sentenceCount = stations.flatMap(({ sentences }) => sentences).length;

@@ -1,3 +1,5 @@
+import { groupBy } from '@/domain/collections';
+
 /** Returns the Android resource name that React Native derives from `assetPath`. */
 function getAndroidResourceName(assetPath: string): string {
   return assetPath
@@ -9,10 +11,6 @@ function getAndroidResourceName(assetPath: string): string {
 
 /** Returns each group of `assetPaths` that would overwrite one another in an Android build. */
 export function findAndroidNameCollisions(assetPaths: readonly string[]): string[][] {
-  const pathsByName = new Map<string, string[]>();
-  for (const assetPath of assetPaths) {
-    const name = getAndroidResourceName(assetPath);
-    pathsByName.set(name, [...(pathsByName.get(name) ?? []), assetPath]);
-  }
+  const pathsByName = groupBy(assetPaths, getAndroidResourceName);
   return [...pathsByName.values()].filter((paths) => paths.length > 1);
 }

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { z } from 'zod';
 
-import { readTextFile, resolveProjectPath, writeFileAtomically } from './files';
+import { readJsonFile, resolveProjectPath, writeFileAtomically } from './files';
 
 const HASH_LENGTH = 16;
 
@@ -30,7 +30,7 @@ export function hashSource(...parts: (string | Uint8Array)[]): string {
 /** Returns an empty manifest when `manifestPath` does not exist, which forces a full build. */
 export function readManifest(manifestPath: string): Manifest {
   if (!fs.existsSync(resolveProjectPath(manifestPath))) return {};
-  return manifestSchema.parse(JSON.parse(readTextFile(manifestPath)));
+  return readJsonFile(manifestPath, manifestSchema);
 }
 
 export function writeManifest(manifestPath: string, manifest: Manifest): void {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { ClipSource } from './clipSource';
 import { generateAssetMap } from '../assets/assetMap';
-import { listFiles, readTextFile, resolveProjectPath, writeFileAtomically } from '../assets/files';
+import { listFiles, readJsonFile, resolveProjectPath, writeFileAtomically } from '../assets/files';
 import { getOutputStatus, hashSource, type OutputStatus } from '../assets/manifest';
 
 const AUDIO_DIRECTORY = 'assets/audio';
@@ -41,7 +41,7 @@ export function listExistingClipIds(): string[] {
 /** Returns an empty manifest when the file does not exist, which forces a full build. */
 export function readAudioManifest(): AudioManifest {
   if (!fs.existsSync(resolveProjectPath(AUDIO_MANIFEST_PATH))) return {};
-  return audioManifestSchema.parse(JSON.parse(readTextFile(AUDIO_MANIFEST_PATH)));
+  return readJsonFile(AUDIO_MANIFEST_PATH, audioManifestSchema);
 }
 
 export function readClipFile(clipId: string): Buffer {

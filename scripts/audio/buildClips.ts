@@ -11,10 +11,10 @@ import {
 } from './audioOutputs';
 import type { ClipSource, RenderedClip } from './clipSource';
 import { type EncodedClip, encodeClips } from './ffmpeg';
-import { runConcurrently } from './runProgram';
 import { convertSamplesToMs, measureActiveRmsDb, measurePeakDb } from './signal';
 import { resolveProjectPath, writeFileAtomically } from '../assets/files';
 import { hashSource } from '../assets/manifest';
+import { runConcurrently } from '../common/runConcurrently';
 
 const MAX_PROCESS_COUNT = 3;
 const BATCH_SIZE = 24;

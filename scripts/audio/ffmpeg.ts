@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import type { Encoding } from './clipSource';
 import { runProgram } from './runProgram';
-import { runInTemporaryDirectory } from './temporaryDirectory';
+import { runInTemporaryDirectory } from '../common/temporaryDirectory';
 
 const GLOBAL_ARGS = ['-v', 'error', '-nostdin'];
 const PCM_ARGS = ['-f', 'f32le', '-ac', '1'];

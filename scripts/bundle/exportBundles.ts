@@ -4,6 +4,7 @@ import path from 'node:path';
 import { z } from 'zod';
 
 import type { Bundle, BundleFile, RequiredAsset } from './bundleChecks';
+import { listFiles, readJsonFile, resolveProjectPath } from '../assets/files';
 import { PROJECT_DIRECTORY, runExpo } from '../preview/expoCli';
 
 const PLATFORMS = ['android', 'ios'] as const;
@@ -29,27 +30,16 @@ const metadataSchema = z.object({
 });
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 
-function readJson(filePath: string): unknown {
-  return JSON.parse(fs.readFileSync(filePath, 'utf8'));
-}
-
 function hashFile(filePath: string): string {
   return createHash('md5').update(fs.readFileSync(filePath)).digest('hex');
 }
 
 export function listRequiredAssets(): RequiredAsset[] {
   return REQUIRED_ASSET_DIRECTORIES.flatMap((directory) =>
-    fs.readdirSync(path.join(PROJECT_DIRECTORY, directory), {
-      recursive: true,
-      withFileTypes: true,
-    }),
+    listFiles(directory, '').map((file) => `${directory}/${file}`),
   )
-    .filter((entry) => entry.isFile() && entry.name !== BUILD_MANIFEST_NAME)
-    .map((entry) => path.join(entry.parentPath, entry.name))
-    .map((filePath) => ({
-      path: path.relative(PROJECT_DIRECTORY, filePath).replaceAll(path.sep, '/'),
-      hash: hashFile(filePath),
-    }));
+    .filter((assetPath) => path.posix.basename(assetPath) !== BUILD_MANIFEST_NAME)
+    .map((assetPath) => ({ path: assetPath, hash: hashFile(resolveProjectPath(assetPath)) }));
 }
 
 /** Exports the production Hermes bundles of the phone app and describes their contents. */
@@ -63,12 +53,10 @@ export async function exportBundles(outputDirectory: string): Promise<Bundle[]> 
     return { kind, size: fs.statSync(filePath).size, hash: hashFile(filePath) };
   }
 
-  const metadata = metadataSchema.parse(readJson(path.join(outputDirectory, 'metadata.json')));
+  const metadata = readJsonFile(path.join(outputDirectory, 'metadata.json'), metadataSchema);
   return PLATFORMS.map((platform) => {
     const { bundle, assets } = metadata.fileMetadata[platform];
-    const { sources } = sourceMapSchema.parse(
-      readJson(path.join(outputDirectory, `${bundle}.map`)),
-    );
+    const { sources } = readJsonFile(path.join(outputDirectory, `${bundle}.map`), sourceMapSchema);
     return {
       platform,
       sourcePaths: sources.map((source) => source.replace(/^\//, '')),

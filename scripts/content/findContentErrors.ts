@@ -6,9 +6,8 @@ import { MAX_COUNT_ANSWER } from '@/domain/schemas/exercise';
 
 import type { Content } from './readContent';
 import { resolveProjectPath } from '../assets/files';
-import { findNotoSvg } from '../images/notoIcons';
+import { findNotoSvg, NOTO_PREFIX } from '../images/notoIcons';
 
-const NOTO_PREFIX = 'noto:';
 const PAUSE_TOKENS = [',', '.', '!'];
 
 function findDuplicateErrors(fieldName: string, values: string[]): string[] {

@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import {
   type LexiconEntry,
   lexiconSchema,
@@ -7,7 +5,7 @@ import {
   stationFileSchema,
 } from '@/data/contentSchemas';
 
-import { listFiles, readTextFile } from '../assets/files';
+import { listFiles, readJsonFile } from '../assets/files';
 
 const LEXICON_PATH = 'src/data/lexicon.json';
 const STATION_DIRECTORY = 'src/data/stations';
@@ -15,15 +13,6 @@ const STATION_DIRECTORY = 'src/data/stations';
 export interface Content {
   lexicon: LexiconEntry[];
   stations: StationFile[];
-}
-
-function readJsonFile<Value>(projectPath: string, schema: z.ZodType<Value>): Value {
-  try {
-    return schema.parse(JSON.parse(readTextFile(projectPath)));
-  } catch (error) {
-    const detail = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
-    throw new Error(`${projectPath} is invalid:\n${detail}`, { cause: error });
-  }
 }
 
 function readStationFile(fileName: string): StationFile {

@@ -1,14 +1,13 @@
 import fs from 'node:fs';
 import { z } from 'zod';
 
-import { findNotoSvg } from './notoIcons';
-import { listFiles, readTextFile, resolveProjectPath } from '../assets/files';
+import { findNotoSvg, NOTO_PREFIX } from './notoIcons';
+import { listFiles, readJsonFile, readTextFile, resolveProjectPath } from '../assets/files';
 
 export const IMAGE_DIRECTORY = 'assets/images';
 export const APP_ICON_DIRECTORY = 'assets/app';
 
 const ICON_SIZE = 384;
-const NOTO_PREFIX = 'noto:';
 const HAND_ICON = 'backhand-index-pointing-up';
 const ARTWORK_GROUPS = ['interface', 'map', 'scenes'];
 
@@ -44,7 +43,7 @@ function findWordSvg(id: string, picture: string): string | undefined {
 }
 
 function listWordSources(): ImageSource[] {
-  const lexicon = lexiconSchema.parse(JSON.parse(readTextFile('src/data/lexicon.json')));
+  const lexicon = readJsonFile('src/data/lexicon.json', lexiconSchema);
   return lexicon.map(({ id, picture }) => ({
     outputPath: getImagePath(`words/${id}`),
     svg: findWordSvg(id, picture),
@@ -63,7 +62,7 @@ function createIconSource(imageId: string, iconName: string): ImageSource {
 }
 
 function listAvatarSources(): ImageSource[] {
-  const avatars = avatarsSchema.parse(JSON.parse(readTextFile('src/data/avatars.json')));
+  const avatars = readJsonFile('src/data/avatars.json', avatarsSchema);
   return avatars.map(({ name, icon }) => createIconSource(`avatars/${name}`, icon));
 }
 

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
-import { readTextFile } from '../assets/files';
+import { readJsonFile } from '../assets/files';
+
+/** Starts the `picture` of a lexicon entry that shows a Noto icon. */
+export const NOTO_PREFIX = 'noto:';
 
 const dimensionsSchema = z.object({ width: z.number(), height: z.number() });
 
@@ -9,9 +12,7 @@ const iconSetSchema = dimensionsSchema.extend({
   aliases: z.record(z.string(), z.object({ parent: z.string() })),
 });
 
-const iconSet = iconSetSchema.parse(
-  JSON.parse(readTextFile(require.resolve('@iconify-json/noto/icons.json'))),
-);
+const iconSet = readJsonFile(require.resolve('@iconify-json/noto/icons.json'), iconSetSchema);
 
 /** Returns the Noto Emoji icon `iconName` as an SVG document, or undefined for an unknown name. */
 export function findNotoSvg(iconName: string): string | undefined {

@@ -1,5 +1,7 @@
 import fs from 'node:fs';
 
+import { groupBy } from '@/domain/collections';
+
 import { readTextFile, resolveProjectPath } from '../assets/files';
 
 export const LICENSES_PATH = 'src/data/generated/licenses.json';
@@ -63,11 +65,9 @@ export function listDependencyNames(): string[] {
 }
 
 export function collectLicenses(): Licenses {
-  const packageNamesByText = new Map<string, string[]>();
-  for (const packageName of listDependencyNames()) {
-    const text = unwrapLines(readTextFile(findLicensePath(packageName)));
-    packageNamesByText.set(text, [...(packageNamesByText.get(text) ?? []), packageName]);
-  }
+  const packageNamesByText = groupBy(listDependencyNames(), (packageName) =>
+    unwrapLines(readTextFile(findLicensePath(packageName))),
+  );
   return {
     content: Object.fromEntries(
       Object.entries(CONTENT_LICENSE_PATHS).map(([id, licensePath]) => [

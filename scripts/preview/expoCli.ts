@@ -2,7 +2,9 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 
-export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
+import { resolveProjectPath } from '../assets/files';
+
+export const PROJECT_DIRECTORY = resolveProjectPath('.');
 export const PREVIEW_SOURCE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev');
 
 const OFFLINE_ENVIRONMENT = {

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
-const CONSONANT = '(?:ts|sh|zh|ch|[bvgdhzxtyklmnspfrj?])';
-const UNIT = `'?${CONSONANT}[aeiou]?`;
+import { levelSchema, MAX_COUNT_ANSWER } from '@/domain/schemas/exercise';
+import { MAX_TITLE_LENGTH, UNIT_PATTERN } from '@/domain/schemas/station';
+
+const UNIT = `'?${UNIT_PATTERN}`;
 const WORD = `${UNIT}(?:\\.${UNIT})*`;
 const PAUSE = '[,.!]';
 
@@ -50,9 +52,9 @@ const sentenceSchema = z.strictObject({
   id: idSchema,
   text: z.string().min(1),
   phonemes: createPatternSchema(`${WORD}(?: ${WORD})*`, 'transcribed words separated by one space'),
-  wordCount: z.int().min(1).max(6),
+  wordCount: z.int().min(1).max(MAX_COUNT_ANSWER),
   /** The lowest level that may use the sentence. */
-  level: z.literal([1, 2, 3]),
+  level: levelSchema,
 });
 
 const deletionTaskSchema = z.strictObject({
@@ -69,7 +71,7 @@ const deletionTaskSchema = z.strictObject({
 
 export const stationFileSchema = z.strictObject({
   id: idSchema,
-  title: z.string().min(1).max(30),
+  title: z.string().min(1).max(MAX_TITLE_LENGTH),
   /** The id of the lexicon entry whose picture is the topic icon. */
   iconId: idSchema,
   order: z.int().min(0),

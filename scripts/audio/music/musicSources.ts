@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 import { hashSource } from '../../assets/manifest';
+import { runInTemporaryDirectory } from '../../common/temporaryDirectory';
 import type { ClipSource, Encoding } from '../clipSource';
 import { decodeFile } from '../ffmpeg';
 import { runProgram } from '../runProgram';
@@ -12,7 +13,6 @@ import {
   normalizeLevel,
   wrapLoopTail,
 } from '../signal';
-import { runInTemporaryDirectory } from '../temporaryDirectory';
 import { type Effect, EFFECTS } from './effects';
 import { encodeMidi } from './encodeMidi';
 import { getScoreDurationMs, type Score } from './score';

@@ -1,13 +1,10 @@
-import Papa from 'papaparse';
-
 import { formatSound } from '@/domain/phonology/letters';
 import { getUnits, getVowel } from '@/domain/phonology/phonemes';
+import { BYTE_ORDER_MARK, formatCsvRows } from '@/domain/reports/csv';
 
 import type { SpeechStyle } from './planSpeech';
 import type { SpeechClip } from './speechClips';
 
-/** Makes Excel read the file as UTF-8. */
-const BYTE_ORDER_MARK = '\uFEFF';
 const HEADER = ['שם הקובץ', 'טקסט', 'איך להקריא', 'תעתיק'];
 
 const DIRECTIONS: Record<Exclude<SpeechStyle, 'units'>, string> = {
@@ -29,12 +26,12 @@ function getDirection({ phonemes, style }: SpeechClip): string {
 
 /** Formats `clips` as a CSV file for a Hebrew-speaking narrator. */
 export function formatRecordingScript(clips: readonly SpeechClip[]): string {
-  const data = clips.map((clip) => [
+  const rows = clips.map((clip) => [
     clip.clipId,
     clip.text,
     getDirection(clip),
     // Without the slashes, a spreadsheet would hide a leading stress mark.
     `/${clip.phonemes}/`,
   ]);
-  return `${BYTE_ORDER_MARK}${Papa.unparse({ fields: HEADER, data })}\r\n`;
+  return BYTE_ORDER_MARK + formatCsvRows([HEADER, ...rows]);
 }

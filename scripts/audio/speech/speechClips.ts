@@ -1,15 +1,12 @@
 import { z } from 'zod';
 
-import {
-  type LexiconEntry,
-  lexiconSchema,
-  type StationFile,
-  stationFileSchema,
-} from '@/data/contentSchemas';
+import type { LexiconEntry, StationFile } from '@/data/contentSchemas';
 import { CONSONANTS, formatSound } from '@/domain/phonology/letters';
 import { getUnits, VOWELS } from '@/domain/phonology/phonemes';
+import { getUnitClipId } from '@/domain/schemas/mediaUri';
 
-import { listFiles, readTextFile } from '../../assets/files';
+import { readJsonFile } from '../../assets/files';
+import { readContent } from '../../content/readContent';
 import type { Encoding } from '../clipSource';
 import type { SpeechStyle } from './planSpeech';
 
@@ -25,7 +22,6 @@ export const SPEECH_ENCODING: Encoding = {
 const SPEECH_RMS_DB = -20;
 /** A sustained hiss is perceived as much louder than a vowel with the same RMS level. */
 const BARE_CONSONANT_RMS_DB = -25;
-const STATION_DIRECTORY = 'src/data/stations';
 
 const promptsSchema = z.record(
   z.string().regex(/^[a-z0-9_]+$/),
@@ -47,20 +43,8 @@ export interface SpeechClip {
   rmsDb: number;
 }
 
-function readJsonFile<Schema extends z.ZodType>(filePath: string, schema: Schema): z.infer<Schema> {
-  const result = schema.safeParse(JSON.parse(readTextFile(filePath)));
-  if (!result.success) throw new Error(`Invalid ${filePath}:\n${z.prettifyError(result.error)}`);
-  return result.data;
-}
-
 export function readSpeechContent(): SpeechContent {
-  return {
-    lexicon: readJsonFile('src/data/lexicon.json', lexiconSchema),
-    stations: listFiles(STATION_DIRECTORY, '.json').map((file) =>
-      readJsonFile(`${STATION_DIRECTORY}/${file}`, stationFileSchema),
-    ),
-    prompts: readJsonFile('src/data/prompts.json', promptsSchema),
-  };
+  return { ...readContent(), prompts: readJsonFile('src/data/prompts.json', promptsSchema) };
 }
 
 function createClip(
@@ -71,10 +55,9 @@ function createClip(
   return { clipId, text, phonemes, style, rmsDb: SPEECH_RMS_DB };
 }
 
-/** `?` is not valid in an asset name, so the clip id has `q` in its place. */
 function createUnitClip(unit: string): SpeechClip {
   const content = { text: formatSound(unit), phonemes: unit };
-  return createClip(`units/${unit.replace('?', 'q')}`, 'units', content);
+  return createClip(getUnitClipId(unit), 'units', content);
 }
 
 /** Lists every unit of the notation, because a custom station may label a basket with any. */

@@ -30,7 +30,11 @@ export function getFileName(uri: MediaUri): string | null {
   return uri.startsWith(FILE_SCHEME) ? uri.slice(FILE_SCHEME.length) : null;
 }
 
-/** Returns the bundled clip of a unit such as `sha`. Asset names spell the onset `?` as `q`. */
+/** Returns the asset id of the clip of a unit such as `sha`. It spells the onset `?` as `q`. */
+export function getUnitClipId(unit: string): string {
+  return `units/${unit.replace('?', 'q')}`;
+}
+
 export function getUnitAudioUri(unit: string): MediaUri {
-  return toAssetUri(`units/${unit.replace('?', 'q')}`);
+  return toAssetUri(getUnitClipId(unit));
 }

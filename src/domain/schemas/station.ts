@@ -23,7 +23,8 @@ export const stationSchema = z.object({
 export type Station = z.infer<typeof stationSchema>;
 
 /** A consonant with an optional vowel and no stress mark, such as `sha` or `m`. */
-export const unitSchema = z.string().regex(/^(ts|sh|zh|ch|[bvgdhzxtyklmnspfrj?])[aeiou]?$/);
+export const UNIT_PATTERN = '(?:ts|sh|zh|ch|[bvgdhzxtyklmnspfrj?])[aeiou]?';
+export const unitSchema = z.string().regex(new RegExp(`^${UNIT_PATTERN}$`));
 
 const itemFlagsSchema = z.object({
   hasVariableStress: z.literal(true).optional(),

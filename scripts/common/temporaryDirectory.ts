@@ -6,7 +6,7 @@ import path from 'node:path';
 export async function runInTemporaryDirectory<Result>(
   runTask: (directory: string) => Promise<Result>,
 ): Promise<Result> {
-  const directory = await fs.mkdtemp(path.join(os.tmpdir(), 'tslili-audio-'));
+  const directory = await fs.mkdtemp(path.join(os.tmpdir(), 'tslili-'));
   try {
     return await runTask(directory);
   } finally {
