@@ -1,10 +1,9 @@
-import { useEffect, useState } from 'react';
-
 import { formatStoredValueName } from '@/data/strings/backupStrings';
 import { parseKey } from '@/storage/keys';
 
 import { useAsyncAction } from './useAsyncAction';
-import { useServices, useStoreValue } from './useStores';
+import { useStoreValue } from './useStores';
+import { useUnreadableKeys } from './useUnreadableKeys';
 
 interface UnreadableData {
   /** The distinct Hebrew descriptions of the unreadable values. */
@@ -15,30 +14,14 @@ interface UnreadableData {
 
 /** Reads the list again when `isExporting` changes, because an export reads every history. */
 export function useBackupUnreadableData(isExporting: boolean): UnreadableData {
-  const { repository, logger } = useServices();
   const profiles = useStoreValue('profiles', (state) => state.profiles);
   const { errorMessage, runAction } = useAsyncAction();
-  const [keys, setKeys] = useState<string[]>([]);
-
-  useEffect(() => {
-    if (isExporting) return;
-    repository.getUnreadableKeys().then(setKeys, (error: unknown) => {
-      logger.logError('Could not list the unreadable keys', error);
-    });
-  }, [repository, logger, isExporting]);
+  const { keys, dismissKeys } = useUnreadableKeys(!isExporting);
 
   const names = keys.map(parseKey).map(({ kind, id }) => {
     const childName = profiles.find((profile) => profile.id === id)?.name;
     return formatStoredValueName(kind, childName);
   });
 
-  return {
-    names: [...new Set(names)],
-    errorMessage,
-    dismissNames: () =>
-      runAction(async () => {
-        await repository.dismissUnreadableKeys();
-        setKeys(await repository.getUnreadableKeys());
-      }),
-  };
+  return { names: [...new Set(names)], errorMessage, dismissNames: () => runAction(dismissKeys) };
 }
