@@ -53,6 +53,14 @@ const ANDROID_REQUIREMENTS: NativeRequirement[] = [
     expected: [/permission\.CAMERA"\/>/, /permission\.RECORD_AUDIO"\/>/],
   },
   {
+    description: 'camera and microphone are optional hardware',
+    file: ANDROID_MANIFEST,
+    expected: [
+      /hardware\.camera" android:required="false"/,
+      /hardware\.microphone" android:required="false"/,
+    ],
+  },
+  {
     description: 'SYSTEM_ALERT_WINDOW is blocked',
     file: ANDROID_MANIFEST,
     expected: [/SYSTEM_ALERT_WINDOW" tools:node="remove"/],
