@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getPlayedClips } from '../support/playedClips';
 import {
   createServicesAt,
-  forgetClips,
+  clearPlayedClips,
   giveAnswer,
   openPlayer,
   requireRound,
@@ -23,7 +23,7 @@ function selectFirstSentence() {
 
 test('ten fast taps on replay leave one script playing', async () => {
   const { services } = await startExercise('wordCount');
-  forgetClips(services);
+  clearPlayedClips(services);
 
   for (let index = 0; index < 10; index += 1) fireEvent.press(screen.getByLabelText('השמעה חוזרת'));
   await advanceTime(3000);
@@ -37,7 +37,7 @@ test("a round's speech does not continue after leaving the player", async () => 
   const { services } = await startExercise('rhyme');
   await pressControl('השמעה חוזרת');
   await pressControl('חזרה למפה');
-  forgetClips(services);
+  clearPlayedClips(services);
 
   await pressControl('כן, למפה');
   await advanceTime(20_000);
@@ -48,7 +48,7 @@ test("a round's speech does not continue after leaving the player", async () => 
 test('voice and music stop in the background', async () => {
   const { services } = await startExercise('rhyme');
   await pressControl('השמעה חוזרת');
-  forgetClips(services);
+  clearPlayedClips(services);
 
   act(() => services.lifecycle.setActive(false));
   expect([services.audio.voice.currentSource, services.audio.music.currentSource]).toEqual([

@@ -7,7 +7,7 @@ import { getPlayedClips } from '../support/playedClips';
 import {
   createServicesAt,
   dragCard,
-  forgetClips,
+  clearPlayedClips,
   getLabel,
   getOption,
   getPosition,
@@ -111,7 +111,7 @@ test('tapping a card only speaks it', async () => {
   const { services, round } = await startExercise('rhyme');
   const [word] = round.correct;
   const item = requireBuiltInContent('jungle').items.find((candidate) => candidate.word === word);
-  forgetClips(services);
+  clearPlayedClips(services);
 
   await dragCard(word, getPosition(word));
 
@@ -121,7 +121,7 @@ test('tapping a card only speaks it', async () => {
 
 test('tapping a basket speaks its sound', async () => {
   const { services, round } = await startExercise('opening');
-  forgetClips(services);
+  clearPlayedClips(services);
 
   fireEvent.press(getOption(round.correct[1]!));
 
@@ -170,7 +170,7 @@ test('the replay button repeats the sentence', async () => {
   const sentenceClip = getPlayedClips(services.audio.voice).find((clip) =>
     clip.startsWith('sentences/'),
   );
-  forgetClips(services);
+  clearPlayedClips(services);
 
   await pressControl('השמעה חוזרת');
 
@@ -182,7 +182,7 @@ test('a station can be completed through accessibility actions, without dragging
   await openPlayer(services);
 
   await playToEnd(services, async (_services, [label, targetLabel]) => {
-    forgetClips(services);
+    clearPlayedClips(services);
     const option = getOption(label);
     const action = option.props.accessibilityActions?.find(
       (candidate: { label?: string }) => candidate.label === `העברה אל ${targetLabel}`,

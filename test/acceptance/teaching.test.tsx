@@ -5,7 +5,7 @@ import type { FakeServices } from '../fakes/createFakeServices';
 import { getPlayedClips } from '../support/playedClips';
 import {
   createServicesAt,
-  forgetClips,
+  clearPlayedClips,
   getOptions,
   giveAnswer,
   JUNGLE,
@@ -102,7 +102,7 @@ test('a pairs round names every picture', async () => {
 
 test('the prompt does not repeat before 8 idle seconds', async () => {
   const { services } = await startExercise('wordCount');
-  forgetClips(services);
+  clearPlayedClips(services);
 
   await advanceTime(7500);
 
@@ -111,7 +111,7 @@ test('the prompt does not repeat before 8 idle seconds', async () => {
 
 test('the prompt repeats twice for an idle child, and no more', async () => {
   const { services } = await startExercise('wordCount');
-  forgetClips(services);
+  clearPlayedClips(services);
 
   await advanceTime(60_000);
 

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getPlayedClips } from '../support/playedClips';
 import {
   createServicesAt,
-  forgetClips,
+  clearPlayedClips,
   getCardGesture,
   getOption,
   getPosition,
@@ -21,7 +21,7 @@ async function tapRepeatedly(label: string, tapCount: number) {
   }
 }
 
-test('repeated taps on the right answer score once, even across the change of round', async () => {
+test('repeated taps on the correct answer score once, even across the change of round', async () => {
   const { services, round } = await startExercise('wordCount');
 
   await tapRepeatedly(round.correct[0], 15);
@@ -58,7 +58,7 @@ test('a card held across a round change does not score in the next round', async
   const [from, to] = [getPosition(word), getPosition(basketLabel!)];
   await giveAnswer(services, round.correct);
   await requireRound(services);
-  forgetClips(services);
+  clearPlayedClips(services);
 
   await act(async () =>
     handlers.onFinalize({ translationX: to.x - from.x, translationY: to.y - from.y }, true),

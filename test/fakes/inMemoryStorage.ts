@@ -1,7 +1,7 @@
 import { StorageWriteError } from '@/domain/storageWriteError';
 import type { KeyValueStorage } from '@/storage/keyValueStorage';
 
-/** `fail` rejects one write. `terminate` rejects it and every later one, like a dead process. */
+/** `fail` rejects one write. `terminate` rejects it and every later one, as after process termination. */
 export type FaultKind = 'fail' | 'terminate';
 
 export interface InMemoryStorage extends KeyValueStorage {

@@ -26,7 +26,7 @@ async function expectStoredRounds({ app, playedRounds }: Simulation): Promise<vo
   }
 }
 
-async function restartAndCheck(simulation: Simulation): Promise<void> {
+async function restartAndCheckData(simulation: Simulation): Promise<void> {
   simulation.app.device.storage.scheduleFault('fail', Infinity);
   await advanceTime(0);
   await advanceTime(WRITE_RETRY_DELAY_MS);
@@ -54,7 +54,7 @@ test.each(SEEDS)(
 
     for (let actionNumber = 1; actionNumber <= ACTION_COUNT; actionNumber++) {
       await runRandomAction(simulation);
-      if (actionNumber % ACTIONS_PER_RESTART === 0) await restartAndCheck(simulation);
+      if (actionNumber % ACTIONS_PER_RESTART === 0) await restartAndCheckData(simulation);
     }
 
     expect(simulation.decidedRoundCount).toBeGreaterThan(MIN_DECIDED_ROUND_COUNT);

@@ -63,7 +63,7 @@ function submitAnyMove(simulation: Simulation, turn: Turn | null): void {
   if (turn) submitMove(simulation, turn, pickValue(simulation, listMoves(turn.round)));
 }
 
-function forgetRounds(simulation: Simulation, isDeleted: (round: PlayedRound) => boolean): void {
+function removeRounds(simulation: Simulation, isDeleted: (round: PlayedRound) => boolean): void {
   simulation.playedRounds = simulation.playedRounds.filter((round) => !isDeleted(round));
 }
 
@@ -122,18 +122,18 @@ const ACTIONS = {
   },
   async deleteStation(simulation) {
     await simulation.app.stores.stations.getState().deleteStation(CUSTOM_STATION_ID);
-    forgetRounds(simulation, ({ stationId }) => stationId === CUSTOM_STATION_ID);
+    removeRounds(simulation, ({ stationId }) => stationId === CUSTOM_STATION_ID);
   },
   async resetStation(simulation) {
     const childId = pickChildId(simulation);
     const stationId = pickValue(simulation, STATION_IDS);
     await simulation.app.stores.records.getState().resetStation(childId, stationId);
-    forgetRounds(simulation, (round) => round.childId === childId && round.stationId === stationId);
+    removeRounds(simulation, (round) => round.childId === childId && round.stationId === stationId);
   },
   async deleteChild(simulation) {
     const childId = pickChildId(simulation);
     await simulation.app.stores.profiles.getState().deleteProfile(childId);
-    forgetRounds(simulation, (round) => round.childId === childId);
+    removeRounds(simulation, (round) => round.childId === childId);
   },
 } satisfies Record<string, Action>;
 

@@ -9,7 +9,7 @@ import { cloneDevice, type Device } from './device';
 /** A worked example and a celebration together use far fewer timers than this. */
 const MAX_TIMER_COUNT_BETWEEN_TURNS = 300;
 /** Longer than the interval in which the play store takes a second move for a repeated tap. */
-const THINKING_TIME_MS = 1000;
+const MOVE_INTERVAL_MS = 1000;
 
 export interface RunningApp {
   device: Device;
@@ -49,7 +49,7 @@ export function getTurn({ stores }: RunningApp): Turn | null {
 
 /** Runs timers until a scored round awaits a move. Returns null when play has ended. */
 export async function waitForOpenTurn(app: RunningApp): Promise<Turn | null> {
-  await advanceTime(THINKING_TIME_MS);
+  await advanceTime(MOVE_INTERVAL_MS);
   for (let timerCount = 0; timerCount < MAX_TIMER_COUNT_BETWEEN_TURNS; timerCount++) {
     const { name } = app.stores.play.getState().phase;
     if (name === 'idle' || name === 'complete') return null;
@@ -58,7 +58,7 @@ export async function waitForOpenTurn(app: RunningApp): Promise<Turn | null> {
     jest.advanceTimersToNextTimer();
     await flushPromises();
   }
-  throw new Error(`Play is stuck in phase "${app.stores.play.getState().phase.name}"`);
+  throw new Error(`No scored round started after phase "${app.stores.play.getState().phase.name}"`);
 }
 
 /** Answers every round correctly until play ends or `shouldStop`. Returns the number of rounds. */
@@ -72,7 +72,7 @@ export async function playRounds(app: RunningApp, shouldStop: () => boolean): Pr
   return roundCount;
 }
 
-/** Returns the moves, right and wrong, that the board of `round` can emit. */
+/** Returns the moves, correct and wrong, that the board of `round` can emit. */
 export function listMoves(round: Round): Move[] {
   if (round.mode === 'basket') {
     return round.payload.baskets.map(({ sound }) => ({ kind: 'basket', sound }));

@@ -42,7 +42,7 @@ const LEVEL_CASES: LevelCase[] = [
   },
 ];
 
-function listDistinct(values: number[]): number[] {
+function listDistinctValues(values: number[]): number[] {
   return [...new Set(values)].sort();
 }
 
@@ -80,11 +80,11 @@ describe.each(LEVEL_CASES)('level $level', (levelCase) => {
   });
 
   test('uses sentences of the preferred lengths', () => {
-    expect(listDistinct(sentences.map(({ wordCount }) => wordCount))).toEqual(wordCounts);
+    expect(listDistinctValues(sentences.map(({ wordCount }) => wordCount))).toEqual(wordCounts);
   });
 
   test('segments words of the preferred lengths', () => {
-    expect(listDistinct(segmentCounts)).toEqual(unitCounts);
+    expect(listDistinctValues(segmentCounts)).toEqual(unitCounts);
   });
 
   test('prefers targets of those lengths in the picture exercises', () => {
@@ -94,19 +94,19 @@ describe.each(LEVEL_CASES)('level $level', (levelCase) => {
   });
 
   test('shows the preferred number of pictures in pairs', () => {
-    expect(listDistinct(pairsRounds.map((round) => listOptions(round).length))).toEqual([
+    expect(listDistinctValues(pairsRounds.map((round) => listOptions(round).length))).toEqual([
       pairsSize,
     ]);
   });
 
   test('shows the preferred number of pictures in a choice', () => {
     const sizes = choiceRounds.map((round) => listOptions(round).length);
-    expect(listDistinct(sizes)).toEqual([choiceSize]);
+    expect(listDistinctValues(sizes)).toEqual([choiceSize]);
   });
 
   test('shows the preferred number of baskets', () => {
     const counts = basketRounds.map((round) => round.payload.baskets.length);
-    expect(listDistinct(counts)).toEqual([basketCount]);
+    expect(listDistinctValues(counts)).toEqual([basketCount]);
   });
 
   test('spreads the word counts evenly', () => {

@@ -26,14 +26,14 @@ import {
 /** Maps the description of each violation to whether it occurs. */
 type Checks = Record<string, boolean>;
 
-function listFailed(checks: Checks): string[] {
+function listFailedChecks(checks: Checks): string[] {
   return Object.keys(checks).filter((description) => checks[description]);
 }
 
 function checkPairs(round: PairsRound, kind: SoundKind): Checks {
   const { items, pairs } = round.payload;
   const isRhyme = round.exerciseType === 'rhyme';
-  const compare = (first: Item, second: Item): Verdict =>
+  const compareItems = (first: Item, second: Item): Verdict =>
     isRhyme
       ? compareRhymes(first, second)
       : compareSounds(getSound(first, kind), getSound(second, kind));
@@ -43,9 +43,9 @@ function checkPairs(round: PairsRound, kind: SoundKind): Checks {
     'uses an excluded word': !items.every((item) =>
       isRhyme ? isUsableForRhyme(item) : isUsableForSound(item, kind),
     ),
-    'holds a near match': combinations.some((pair) => compare(...pair) === 'near'),
+    'holds a near match': combinations.some((pair) => compareItems(...pair) === 'near'),
     'lists other pairs than those that match': combinations.some(
-      (pair) => (compare(...pair) === 'match') !== isListedPair(round, ...pair),
+      (pair) => (compareItems(...pair) === 'match') !== isListedPair(round, ...pair),
     ),
     'names another sound': listAnswers(round).some(
       (item) => pairs[0].sound !== (isRhyme ? null : getSound(item, kind)),
@@ -113,7 +113,7 @@ function checkLayout(round: Round): Checks {
 function listRoundViolations(rounds: Round[], check: (round: Round) => Checks): string[] {
   return rounds.flatMap((round) => {
     const optionIds = listOptions(round).map((item) => item.id);
-    return listFailed(check(round)).map((text) => `${round.id} [${optionIds}] ${text}`);
+    return listFailedChecks(check(round)).map((text) => `${round.id} [${optionIds}] ${text}`);
   });
 }
 
@@ -129,7 +129,7 @@ export function listStructureViolations(rounds: Round[]): string[] {
       new Set(baskets.map((payload) => JSON.stringify(payload.baskets))).size > 1,
     'the baskets receive a picture twice': hasRepeats(baskets.map(({ item }) => item.imageUri)),
   };
-  return [...listFailed(exerciseChecks), ...listRoundViolations(rounds, checkLayout)];
+  return [...listFailedChecks(exerciseChecks), ...listRoundViolations(rounds, checkLayout)];
 }
 
 /** Returns the violations, in one exercise, of every rule for built-in content. */

@@ -84,7 +84,7 @@ export function getOption(label: string): Element {
   return option;
 }
 
-export function forgetClips(services: FakeServices): void {
+export function clearPlayedClips(services: FakeServices): void {
   services.audio.voice.playedSources = [];
   services.audio.effects.playedSources = [];
 }
@@ -138,12 +138,12 @@ export async function dragCard(word: string, to: { x: number; y: number }): Prom
   await advanceTime(20);
 }
 
-/** Taps the option, or drags the card. Earlier clips are forgotten. */
+/** Taps the option, or drags the card. Clears the list of played clips first. */
 export async function giveAnswer(
   services: FakeServices,
   [label, targetLabel]: Answer,
 ): Promise<void> {
-  forgetClips(services);
+  clearPlayedClips(services);
   if (targetLabel === undefined) fireEvent.press(getOption(label));
   else await dragCard(label, getPosition(targetLabel));
   await advanceTime(20);

@@ -1,5 +1,5 @@
 import { measurePeakDb, measureRmsDb } from '../signal';
-import { createTone, SAMPLE_RATE, sliceMs } from './testSignals';
+import { createTone, SAMPLE_RATE, sliceSamples } from './testSignals';
 import { correctLevels } from '../speech/correctLevels';
 import type { Phone } from '../speech/phones';
 
@@ -15,7 +15,7 @@ test('an unstressed vowel that is synthesized louder ends 4 dB below the stresse
   const output = correctLevels(createTone([200, 0.2], [200, 0.06]), phones, SAMPLE_RATE);
 
   const differenceDb =
-    measureRmsDb(sliceMs(output, 50, 150)) - measureRmsDb(sliceMs(output, 250, 350));
+    measureRmsDb(sliceSamples(output, 50, 150)) - measureRmsDb(sliceSamples(output, 250, 350));
   expect(differenceDb).toBeCloseTo(-4, 1);
 });
 
@@ -32,7 +32,7 @@ test('the closure of a voiceless stop after a pause is muted', () => {
 
   const output = correctLevels(createTone([300, 0.1]), phones, SAMPLE_RATE);
 
-  expect(measurePeakDb(sliceMs(output, 0, 235))).toBe(SILENT_DB);
+  expect(measurePeakDb(sliceSamples(output, 0, 235))).toBe(SILENT_DB);
 });
 
 test('the burst of a voiceless stop after a pause keeps its level', () => {
@@ -40,7 +40,7 @@ test('the burst of a voiceless stop after a pause keeps its level', () => {
 
   const output = correctLevels(createTone([300, 0.1]), phones, SAMPLE_RATE);
 
-  expect(measurePeakDb(sliceMs(output, 250, 300))).toBeCloseTo(-20, 1);
+  expect(measurePeakDb(sliceSamples(output, 250, 300))).toBeCloseTo(-20, 1);
 });
 
 test('the onset of a fricative after a pause keeps its level', () => {
@@ -48,5 +48,5 @@ test('the onset of a fricative after a pause keeps its level', () => {
 
   const output = correctLevels(createTone([300, 0.1]), phones, SAMPLE_RATE);
 
-  expect(measurePeakDb(sliceMs(output, 200, 210))).toBeCloseTo(-20, 1);
+  expect(measurePeakDb(sliceSamples(output, 200, 210))).toBeCloseTo(-20, 1);
 });

@@ -1,12 +1,12 @@
 import { formatPho, getStartTimesMs, type Phone } from '../speech/phones';
 import { planSpeech, type SpeechStyle } from '../speech/planSpeech';
 
-function planUnpadded(phonemes: string, style: SpeechStyle): Phone[] {
+function planUnpaddedSpeech(phonemes: string, style: SpeechStyle): Phone[] {
   return planSpeech(phonemes, style).slice(1, -1);
 }
 
 function getSymbols(phonemes: string, style: SpeechStyle): string {
-  return planUnpadded(phonemes, style)
+  return planUnpaddedSpeech(phonemes, style)
     .map((phone) => phone.symbol)
     .join(' ');
 }
@@ -69,23 +69,26 @@ describe('a word', () => {
   });
 
   test('has a longer stressed vowel than its final unstressed vowel', () => {
-    const durationsMs = planUnpadded("'ko.va", 'word').map((phone) => phone.durationMs);
+    const durationsMs = planUnpaddedSpeech("'ko.va", 'word').map((phone) => phone.durationMs);
 
     expect(durationsMs).toEqual([115, 190, 95, 140]);
   });
 
   test('amplifies a weak final consonant', () => {
-    expect(planUnpadded("'ko.f", 'word').at(-1)?.gainDb).toBe(4);
+    expect(planUnpaddedSpeech("'ko.f", 'word').at(-1)?.gainDb).toBe(4);
   });
 });
 
 describe('a segmented word', () => {
   test('sustains a bare continuant without a vowel', () => {
-    expect(planUnpadded('s', 'units')).toMatchObject([{ symbol: 's', durationMs: 260 }]);
+    expect(planUnpaddedSpeech('s', 'units')).toMatchObject([{ symbol: 's', durationMs: 260 }]);
   });
 
   test.each(['t', 'b', 'h', 'y'])('releases a bare %s into a short vowel', (consonant) => {
-    expect(planUnpadded(consonant, 'units')[1]).toMatchObject({ symbol: 'e', durationMs: 55 });
+    expect(planUnpaddedSpeech(consonant, 'units')[1]).toMatchObject({
+      symbol: 'e',
+      durationMs: 55,
+    });
   });
 
   test('speaks a syllable-final y as a unit of its own', () => {
@@ -129,7 +132,7 @@ describe('narration', () => {
   });
 
   test('leaves a word without a stress mark unaccented', () => {
-    expect(planUnpadded("?a.l 'ze", 'narration')[1]?.levelDb).toBe(-4);
+    expect(planUnpaddedSpeech("?a.l 'ze", 'narration')[1]?.levelDb).toBe(-4);
   });
 });
 

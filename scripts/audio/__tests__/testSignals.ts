@@ -14,7 +14,7 @@ export function createTone(...parts: [durationMs: number, amplitude: number][]):
   );
 }
 
-export function sliceMs(samples: Float32Array, startMs: number, endMs: number): Float32Array {
+export function sliceSamples(samples: Float32Array, startMs: number, endMs: number): Float32Array {
   return samples.subarray(
     convertMsToSamples(startMs, SAMPLE_RATE),
     convertMsToSamples(endMs, SAMPLE_RATE),

@@ -1,6 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 
-import { createHits, createMisses, NOW, summarize } from './summaryBuilders';
+import { createHits, createMisses, NOW, buildSummary } from './summaryBuilders';
 import type { Attempt } from '../../schemas/attempt';
 import { getChildOverview, groupByStatus, type ChildOverview } from '../childOverview';
 
@@ -15,7 +15,7 @@ function createOverview(attempts: Attempt[], name = 'נועה'): ChildOverview {
     lastStationId: null,
     createdAt: NOW.toISOString(),
   };
-  return getChildOverview(profile, summarize(attempts), NOW);
+  return getChildOverview(profile, buildSummary(attempts), NOW);
 }
 
 describe('getChildOverview', () => {

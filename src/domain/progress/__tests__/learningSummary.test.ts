@@ -1,6 +1,6 @@
 import { subWeeks } from 'date-fns/subWeeks';
 
-import { createHits, createMisses, NOW, summarize } from './summaryBuilders';
+import { createHits, createMisses, NOW, buildSummary } from './summaryBuilders';
 import { PRACTICE_STATION_ID, type Attempt } from '../../schemas/attempt';
 import { EXERCISE_TYPES } from '../../schemas/exercise';
 import { addAttempt, getWeekKey, learningSummarySchema } from '../learningSummary';
@@ -35,18 +35,18 @@ function createHistory(runCount: number): Attempt[] {
 
 describe('addAttempt', () => {
   test('counts only first tries as correct in a station', () => {
-    const summary = summarize(createHits(3), createMisses(2));
+    const summary = buildSummary(createHits(3), createMisses(2));
     expect(summary.stations.jungle?.opening).toEqual([5, 3, NOW.getTime()]);
   });
 
   test('counts focused practice in the skill and in no station', () => {
-    const summary = summarize(createHits(2, { stationId: PRACTICE_STATION_ID }));
+    const summary = buildSummary(createHits(2, { stationId: PRACTICE_STATION_ID }));
     expect(summary.skills.opening?.recentOutcomes).toEqual([true, true]);
     expect(summary.stations).toEqual({});
   });
 
   test('groups units by consonant and records the consonant of the first miss', () => {
-    const summary = summarize(
+    const summary = buildSummary(
       createHits(1, { targetSound: 'sha' }),
       createMisses(1, { targetSound: 'shu', wrongAnswers: ['su', 'tsu'] }),
     );
@@ -57,25 +57,25 @@ describe('addAttempt', () => {
     const weeks = Array.from({ length: 15 }, (_, index) =>
       createHits(1, { at: subWeeks(NOW, 14 - index).toISOString() }),
     );
-    const weekKeys = summarize(...weeks).skills.opening?.weeks.map(([, , weekKey]) => weekKey);
+    const weekKeys = buildSummary(...weeks).skills.opening?.weeks.map(([, , weekKey]) => weekKey);
     expect(weekKeys).toHaveLength(12);
     expect(weekKeys?.at(-1)).toBe('2027-01-10');
   });
 
   test('does not modify its input', () => {
-    const summary = summarize(createMisses(3, { targetSound: 'ba' }));
+    const summary = buildSummary(createMisses(3, { targetSound: 'ba' }));
     const before = JSON.stringify(summary);
     createHits(1, { targetSound: 'ba' }).reduce(addAttempt, summary);
     expect(JSON.stringify(summary)).toBe(before);
   });
 
   test('produces a summary that survives storage', () => {
-    const summary = summarize(createHistory(50));
+    const summary = buildSummary(createHistory(50));
     expect(learningSummarySchema.parse(JSON.parse(JSON.stringify(summary)))).toEqual(summary);
   });
 
   test('stays under 20 kB after 1000 runs at 44 stations', () => {
-    expect(JSON.stringify(summarize(createHistory(1000))).length).toBeLessThan(20_000);
+    expect(JSON.stringify(buildSummary(createHistory(1000))).length).toBeLessThan(20_000);
   });
 });
 

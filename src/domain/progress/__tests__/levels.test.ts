@@ -1,4 +1,4 @@
-import { createHits, createMisses, summarize } from './summaryBuilders';
+import { createHits, createMisses, buildSummary } from './summaryBuilders';
 import { EMPTY_SUMMARY } from '../learningSummary';
 import { getAdaptiveLevel, getLevel } from '../levels';
 
@@ -25,7 +25,7 @@ describe('getAdaptiveLevel', () => {
   ] as const)(
     '$hitCount hits and $missCount misses at level $level give level $expectedLevel',
     ({ level, hitCount, missCount, expectedLevel }) => {
-      const summary = summarize(
+      const summary = buildSummary(
         createHits(hitCount, { level }),
         createMisses(missCount, { level }),
       );
@@ -34,23 +34,23 @@ describe('getAdaptiveLevel', () => {
   );
 
   test('ignores rounds played at the previous level', () => {
-    const summary = summarize(createHits(10, { level: 1 }), createHits(5, { level: 2 }));
+    const summary = buildSummary(createHits(10, { level: 1 }), createHits(5, { level: 2 }));
     expect(getAdaptiveLevel(PROFILE, summary, 'opening')).toBe(2);
   });
 
   test('adapts each exercise separately', () => {
-    expect(getAdaptiveLevel(PROFILE, summarize(createHits(10)), 'rhyme')).toBe(1);
+    expect(getAdaptiveLevel(PROFILE, buildSummary(createHits(10)), 'rhyme')).toBe(1);
   });
 });
 
 describe('getLevel', () => {
   test('prefers a fixed level', () => {
     const profile = { ...PROFILE, fixedLevels: { opening: 1 } } as const;
-    expect(getLevel(profile, summarize(createHits(10)), 'opening')).toBe(1);
+    expect(getLevel(profile, buildSummary(createHits(10)), 'opening')).toBe(1);
   });
 
   test('adapts an exercise whose level is not fixed', () => {
     const profile = { ...PROFILE, fixedLevels: { rhyme: 1 } } as const;
-    expect(getLevel(profile, summarize(createHits(10)), 'opening')).toBe(2);
+    expect(getLevel(profile, buildSummary(createHits(10)), 'opening')).toBe(2);
   });
 });

@@ -1,19 +1,19 @@
-import { createHits, createMisses, summarize } from './summaryBuilders';
+import { createHits, createMisses, buildSummary } from './summaryBuilders';
 import { getReviewWeights } from '../reviewWeights';
 
 describe('getReviewWeights', () => {
   test('prefers a missed target', () => {
-    const summary = summarize(createMisses(1, { targetIds: ['lion'] }), createHits(1));
+    const summary = buildSummary(createMisses(1, { targetIds: ['lion'] }), createHits(1));
     expect(getReviewWeights(summary, 'opening').byTargetId).toEqual({ lion: 1 });
   });
 
   test('stops preferring a target after a first-try success', () => {
-    const summary = summarize(createMisses(1), createHits(1));
+    const summary = buildSummary(createMisses(1), createHits(1));
     expect(getReviewWeights(summary, 'opening').byTargetId).toEqual({});
   });
 
   test('weights a consonant by its miss rate', () => {
-    const summary = summarize(
+    const summary = buildSummary(
       createMisses(1, { targetSound: 'sa' }),
       createHits(3, { targetSound: 'sa' }),
       createHits(1, { targetSound: 'ma' }),
@@ -25,7 +25,7 @@ describe('getReviewWeights', () => {
   });
 
   test('reviews a missed opening sound as a closing sound too', () => {
-    const summary = summarize(createMisses(1, { targetSound: 'sa' }));
+    const summary = buildSummary(createMisses(1, { targetSound: 'sa' }));
     expect(getReviewWeights(summary, 'closing').byConsonant).toEqual({ s: 1 });
   });
 });

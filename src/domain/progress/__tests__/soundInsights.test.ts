@@ -1,9 +1,9 @@
-import { createHits, createMisses, summarize } from './summaryBuilders';
+import { createHits, createMisses, buildSummary } from './summaryBuilders';
 import { getInconclusiveSounds, getWeakSounds } from '../soundInsights';
 
 describe('getWeakSounds', () => {
   test('combines opening and closing rounds and counts what was chosen instead', () => {
-    const summary = summarize(
+    const summary = buildSummary(
       createHits(4, { targetSound: 'sa' }),
       createMisses(2, { targetSound: 'su', wrongAnswers: ['tsu'] }),
       createMisses(4, { exerciseType: 'closing', targetSound: 's', wrongAnswers: ['sh'] }),
@@ -23,21 +23,23 @@ describe('getWeakSounds', () => {
   });
 
   test('draws no conclusion from 9 rounds', () => {
-    expect(getWeakSounds(summarize(createMisses(9, { targetSound: 'sa' })))).toEqual([]);
+    expect(getWeakSounds(buildSummary(createMisses(9, { targetSound: 'sa' })))).toEqual([]);
   });
 
   test('ignores occasional misses', () => {
     const target = { targetSound: 'sa' };
-    expect(getWeakSounds(summarize(createHits(9, target), createMisses(3, target)))).toEqual([]);
+    expect(getWeakSounds(buildSummary(createHits(9, target), createMisses(3, target)))).toEqual([]);
   });
 
   test('drops a sound that the child has since learned', () => {
     const target = { targetSound: 'sa' };
-    expect(getWeakSounds(summarize(createMisses(12, target), createHits(12, target)))).toEqual([]);
+    expect(getWeakSounds(buildSummary(createMisses(12, target), createHits(12, target)))).toEqual(
+      [],
+    );
   });
 
   test('lists the highest miss rate first', () => {
-    const summary = summarize(
+    const summary = buildSummary(
       createHits(4, { targetSound: 'ba' }),
       createMisses(6, { targetSound: 'ba' }),
       createMisses(10, { targetSound: 'ma' }),
@@ -47,7 +49,7 @@ describe('getWeakSounds', () => {
 });
 
 test('getInconclusiveSounds lists repeated misses until the sound is weak', () => {
-  const summary = summarize(
+  const summary = buildSummary(
     createMisses(2, { targetSound: 'ba' }),
     createMisses(3, { targetSound: 'ma' }),
     createMisses(10, { targetSound: 'sa' }),

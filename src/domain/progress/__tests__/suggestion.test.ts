@@ -1,19 +1,19 @@
-import { createHits, createMisses, summarize } from './summaryBuilders';
+import { createHits, createMisses, buildSummary } from './summaryBuilders';
 import { getSuggestion } from '../suggestion';
 
 describe('getSuggestion', () => {
   test('suggests nothing from fewer than 10 rounds of each exercise', () => {
-    const summary = summarize(createMisses(9), createMisses(5, { exerciseType: 'rhyme' }));
+    const summary = buildSummary(createMisses(9), createMisses(5, { exerciseType: 'rhyme' }));
     expect(getSuggestion(summary)).toEqual({ kind: 'insufficient' });
   });
 
   test('suggests nothing when every conclusive skill is strong', () => {
-    const summary = summarize(createHits(10), createMisses(5, { exerciseType: 'rhyme' }));
+    const summary = buildSummary(createHits(10), createMisses(5, { exerciseType: 'rhyme' }));
     expect(getSuggestion(summary)).toEqual({ kind: 'onTrack' });
   });
 
   test('suggests the least accurate skill', () => {
-    const summary = summarize(
+    const summary = buildSummary(
       createHits(7),
       createMisses(3),
       createHits(4, { exerciseType: 'blend' }),
@@ -26,7 +26,7 @@ describe('getSuggestion', () => {
   });
 
   test('suggests a weak sound in the exercise where it is missed', () => {
-    const summary = summarize(createMisses(10, { exerciseType: 'closing', targetSound: 's' }));
+    const summary = buildSummary(createMisses(10, { exerciseType: 'closing', targetSound: 's' }));
     expect(getSuggestion(summary)).toMatchObject({
       kind: 'sound',
       plan: { exerciseType: 'closing', consonant: 's' },
@@ -34,7 +34,7 @@ describe('getSuggestion', () => {
   });
 
   test('suggests a weak skill that a weak sound cannot explain', () => {
-    const summary = summarize(
+    const summary = buildSummary(
       createHits(10),
       createMisses(10, { targetSound: 'sa' }),
       createMisses(10, { exerciseType: 'rhyme' }),
@@ -44,7 +44,7 @@ describe('getSuggestion', () => {
 
   test('suggests the whole exercise when many of its sounds are weak', () => {
     const misses = ['ba', 'ma', 'sa', 'ka'].map((targetSound) => createMisses(10, { targetSound }));
-    expect(getSuggestion(summarize(...misses))).toMatchObject({
+    expect(getSuggestion(buildSummary(...misses))).toMatchObject({
       kind: 'skill',
       plan: { exerciseType: 'opening', consonant: null },
     });

@@ -28,6 +28,6 @@ export function createMisses(count: number, overrides: Partial<Attempt> = {}): A
   return createHits(count, { tries: 2, wrongAnswers: ['ta'], ...overrides });
 }
 
-export function summarize(...attemptLists: Attempt[][]): LearningSummary {
+export function buildSummary(...attemptLists: Attempt[][]): LearningSummary {
   return attemptLists.flat().reduce(addAttempt, EMPTY_SUMMARY);
 }
