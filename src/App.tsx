@@ -17,7 +17,7 @@ import type { Services } from '@/services/services';
 import { createStores } from '@/stores/createStores';
 import { FONT_ASSETS } from '@/theme/typography';
 
-function AppContent(): ReactElement | null {
+function AppContent(): ReactElement {
   const { logger } = useServices();
   const { speech } = useStores();
   const { status, retryStartUp } = useStartUp();
@@ -33,13 +33,20 @@ function AppContent(): ReactElement | null {
     speech.getState().stopSpeech();
   }
 
-  if (isLoading) return null;
-  if (status !== 'ready') return <RecoveryScreen cause={status} onRetry={retryStartUp} />;
+  function renderContent(): ReactElement | null {
+    if (isLoading) return null;
+    if (status !== 'ready') return <RecoveryScreen cause={status} onRetry={retryStartUp} />;
+    return (
+      <ErrorBoundary onError={handleRenderError}>
+        <AppNavigator />
+        <Toast />
+      </ErrorBoundary>
+    );
+  }
+
+  // The provider renders no children until it has the insets, so loading starts above it.
   return (
-    <ErrorBoundary onError={handleRenderError}>
-      <AppNavigator />
-      <Toast />
-    </ErrorBoundary>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>{renderContent()}</SafeAreaProvider>
   );
 }
 
@@ -48,10 +55,8 @@ export function App({ services }: { services: Services }): ReactElement {
   return (
     <AppContext value={context}>
       <GestureHandlerRootView style={styles.root}>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <StatusBar style="dark" />
-          <AppContent />
-        </SafeAreaProvider>
+        <StatusBar style="dark" />
+        <AppContent />
       </GestureHandlerRootView>
     </AppContext>
   );

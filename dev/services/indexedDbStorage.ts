@@ -1,6 +1,6 @@
 import { StorageWriteError } from '@/domain/storageWriteError';
 import type { KeyValueStorage } from '@/storage/keyValueStorage';
-import { createStore, del, get, keys, set } from 'idb-keyval';
+import { createStore, del, get, getMany, keys, set } from 'idb-keyval';
 
 export async function waitForWrite(target: string, write: Promise<void>): Promise<void> {
   try {
@@ -16,6 +16,8 @@ export function createIndexedDbStorage(): KeyValueStorage {
   const store = createStore('tslili-storage', 'values');
   return {
     getItem: async (key) => (await get<string>(key, store)) ?? null,
+    getItems: async (itemKeys) =>
+      (await getMany<string>(itemKeys, store)).map((text) => text ?? null),
     setItem: (key, value) => waitForWrite(key, set(key, value, store)),
     removeItem: (key) => waitForWrite(key, del(key, store)),
     getAllKeys: () => keys<string>(store),

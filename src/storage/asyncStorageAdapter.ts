@@ -20,6 +20,7 @@ export function createAsyncStorageAdapter(isDiskFull: () => boolean): KeyValueSt
 
   return {
     getItem: (key) => AsyncStorage.getItem(key),
+    getItems: async (keys) => (await AsyncStorage.multiGet(keys)).map(([, text]) => text ?? null),
     setItem: (key, value) => runWrite(key, () => AsyncStorage.setItem(key, value)),
     removeItem: (key) => runWrite(key, () => AsyncStorage.removeItem(key)),
     getAllKeys: () => AsyncStorage.getAllKeys(),

@@ -65,9 +65,10 @@ export function createRepository(keyValueStorage: KeyValueStorage): Repository {
     open: () =>
       enqueue(async () => {
         // The version comes first: the journal of a later release must stay untouched.
-        await readFormatVersion(keyValueStorage, MIGRATION_STEPS);
+        const version = await readFormatVersion(keyValueStorage, MIGRATION_STEPS);
         await journalledStorage.recoverTransaction();
-        await runMigrations(journalledStorage, MIGRATION_STEPS);
+        if (version < MIGRATION_STEPS.length)
+          await runMigrations(journalledStorage, MIGRATION_STEPS);
       }),
     getUnreadableKeys: () =>
       runCall(async () => {

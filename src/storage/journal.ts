@@ -30,13 +30,16 @@ interface JournalledStorage extends KeyValueStorage {
 
 /** Returns a view of `storage` with `changes` applied. Its writes are staged. */
 function createTransactionView(storage: KeyValueStorage, changes: Changes): KeyValueStorage {
+  async function getItem(key: string): Promise<string | null> {
+    const change = changes.get(key);
+    if (change === 'remove') return null;
+    const stagedText = change === 'set' ? await storage.getItem(getStagedKey(key)) : null;
+    return stagedText ?? storage.getItem(key);
+  }
+
   return {
-    async getItem(key) {
-      const change = changes.get(key);
-      if (change === 'remove') return null;
-      const stagedText = change === 'set' ? await storage.getItem(getStagedKey(key)) : null;
-      return stagedText ?? storage.getItem(key);
-    },
+    getItem,
+    getItems: (keys) => Promise.all(keys.map(getItem)),
     async setItem(key, value) {
       await storage.setItem(getStagedKey(key), value);
       changes.set(key, 'set');
@@ -108,6 +111,7 @@ export function createJournalledStorage(storage: KeyValueStorage): JournalledSto
   return {
     recoverTransaction,
     getItem: (key) => committedView.getItem(key),
+    getItems: (keys) => committedView.getItems(keys),
     getAllKeys: () => committedView.getAllKeys(),
 
     async setItem(key, value) {

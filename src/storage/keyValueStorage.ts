@@ -1,6 +1,8 @@
 /** A string store in which each write is atomic. A failed write rejects with `StorageWriteError`. */
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
+  /** Returns the value of each of `keys`, in order, from one request. */
+  getItems(keys: string[]): Promise<(string | null)[]>;
   setItem(key: string, value: string): Promise<void>;
   /** Does nothing when `key` does not exist. */
   removeItem(key: string): Promise<void>;

@@ -11,7 +11,7 @@ export interface ValidatedStorage {
   raw: KeyValueStorage;
   /** Returns null for an absent or unreadable value. */
   readValue<T>(key: string, schema: z.ZodType<T>): Promise<T | null>;
-  /** Reads `keys` concurrently, and leaves out the absent and unreadable values. */
+  /** Reads `keys` in one request, and leaves out the absent and unreadable values. */
   readValues<T>(keys: string[], schema: z.ZodType<T>): Promise<T[]>;
   /** Preserves an unreadable value under `key` first, and rejects when it cannot. */
   writeValue<T>(key: string, schema: z.ZodType<T>, value: T): Promise<void>;
@@ -42,6 +42,7 @@ export function createValidatedStorage(
     if (value !== null) return value;
     try {
       await preserveValue(raw, key, text);
+      unpreservedKeys.delete(key);
     } catch (error) {
       // A read must succeed on a full disk. The original stays in place until it is copied.
       if (!(error instanceof StorageWriteError)) throw error;
@@ -64,7 +65,7 @@ export function createValidatedStorage(
     readValue: async (key, schema) => parseOrPreserve(key, await raw.getItem(key), schema),
 
     async readValues<T>(keys: string[], schema: z.ZodType<T>) {
-      const texts = await Promise.all(keys.map((key) => raw.getItem(key)));
+      const texts = await raw.getItems(keys);
       const values: T[] = [];
       // Preserving updates one shared index, so the values are parsed in turn.
       for (const [index, key] of keys.entries()) {

@@ -40,6 +40,7 @@ export function createInMemoryStorage(
     },
 
     getItem: async (key) => values.get(key) ?? null,
+    getItems: (keys) => Promise.all(keys.map((key) => storage.getItem(key))),
     getAllKeys: async () => [...values.keys()],
     async setItem(key, value) {
       if (storage.isFull) throw new StorageWriteError(key, { isStorageFull: true, cause: null });

@@ -71,6 +71,16 @@ test('an unreadable value is reported on a full disk', async () => {
   expect(await repository.getUnreadableKeys()).toEqual([SETTINGS_KEY]);
 });
 
+test('a value that was first read on a full disk can be dismissed once it is preserved', async () => {
+  const { repository, storage } = await restartWithText(SETTINGS_KEY);
+  storage.isFull = true;
+  await repository.getSettings();
+  storage.isFull = false;
+  await repository.getSettings();
+  await repository.dismissUnreadableKeys();
+  expect(await repository.getUnreadableKeys()).toEqual([]);
+});
+
 test('a dismissed value is no longer listed, and its copy is kept', async () => {
   const device = await restartWithText(SETTINGS_KEY);
   await device.repository.saveSettings(DEFAULT_SETTINGS);
