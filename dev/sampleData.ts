@@ -1,3 +1,4 @@
+import { getBuiltInContents } from '@/data/builtInStations';
 import {
   AVATAR_COUNT,
   GROUPS,
@@ -6,7 +7,6 @@ import {
 } from '@/domain/schemas/profile';
 import type { CustomStation } from '@/domain/schemas/station';
 import type { Services } from '@/services/services';
-import { getAllContents } from '@/stores/stationsStore';
 
 import { simulateHistory } from './samples/sampleHistory';
 
@@ -45,7 +45,7 @@ function createProfile(index: number): ChildProfile {
 
 /** The second station has three words, so it is grey on the map. */
 function createStations(stationCount: number): CustomStation[] {
-  const contents = getAllContents([]);
+  const contents = getBuiltInContents();
   return [...contents, ...contents, ...contents].slice(0, stationCount).map((content, index) => {
     const id = `sample-station-${index}`;
     const items = content.items.slice(0, index === 1 ? 3 : 16);

@@ -1,3 +1,4 @@
+import { getBuiltInContents } from '@/data/builtInStations';
 import type { ChildHistory } from '@/domain/backup/childHistory';
 import { applyRecordChange, EMPTY_CHILD_RECORD } from '@/domain/progress/childRecord';
 import { getLevel } from '@/domain/progress/levels';
@@ -11,7 +12,6 @@ import { getRoundResult } from '@/domain/rounds/roundResult';
 import { isFirstTry, type Attempt } from '@/domain/schemas/attempt';
 import { EXERCISE_TYPES } from '@/domain/schemas/exercise';
 import type { ChildProfile } from '@/domain/schemas/profile';
-import { getAllContents } from '@/stores/stationsStore';
 
 import {
   createWeakSoundChild,
@@ -45,7 +45,7 @@ export function simulateHistory(
   const random = createSeededRandom(childIndex + 1);
   const child = getSimulatedChild(childIndex);
   const childId = profile.id;
-  const contents = getAllContents([]);
+  const contents = getBuiltInContents();
   const route = [...contents.slice(0, 3), ...shuffle(contents.slice(3), random)];
   const attempts: Attempt[] = [];
   let record = EMPTY_CHILD_RECORD;

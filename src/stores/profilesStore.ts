@@ -14,7 +14,7 @@ export interface ProfilesState {
   selectChild(childId: string): Promise<void>;
   saveProfile(profile: ChildProfile): Promise<void>;
   deleteProfile(childId: string): Promise<void>;
-  /** Parks the active child's locomotive at `stationId`. A failed write is only logged. */
+  /** Sets the active child's `lastStationId`. A failed write is only logged. */
   visitStation(stationId: string): void;
 }
 export type ProfilesStore = StoreApi<ProfilesState>;

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { BUILT_IN_STATIONS, getBuiltInContent } from '@/data/builtInStations';
+import { getBuiltInContent, getBuiltInContents } from '@/data/builtInStations';
 import {
   toStationContent,
   type CustomStation,
@@ -45,8 +45,7 @@ export function findStationContent(
 
 /** Returns the content of every station, built-in ones first. */
 export function getAllContents(customStations: CustomStation[]): StationContent[] {
-  const builtInContents = BUILT_IN_STATIONS.flatMap(({ id }) => getBuiltInContent(id) ?? []);
-  return [...builtInContents, ...customStations.map(toStationContent)];
+  return [...getBuiltInContents(), ...customStations.map(toStationContent)];
 }
 
 export function createStationsStore(services: Services, records: RecordsStore): StationsStore {

@@ -1,3 +1,4 @@
+import { getBuiltInContents } from '@/data/builtInStations';
 import { GENERIC_SCENE_ID, getSceneId } from '@/data/stationArt';
 import { buildRounds } from '@/domain/rounds/buildRounds';
 import { getExercisePlan } from '@/domain/rounds/exercisePlan';
@@ -7,8 +8,6 @@ import { PRACTICE_STATION_ID } from '@/domain/schemas/attempt';
 import type { ExerciseType } from '@/domain/schemas/exercise';
 import type { PracticePlan } from '@/domain/schemas/practice';
 import type { StationContent } from '@/domain/schemas/station';
-
-import { getAllContents } from '../stationsStore';
 
 /** Where the rounds of a session come from: one station, or focused practice. */
 export interface SessionSource {
@@ -26,7 +25,7 @@ export function createStationSessionSource(content: StationContent): SessionSour
     sceneId: getSceneId(content.station),
     plan: getExercisePlan(content),
     buildRounds: (exerciseType, options) => buildRounds(content, exerciseType, options),
-    getExampleContents: () => [content, ...getAllContents([])],
+    getExampleContents: () => [content, ...getBuiltInContents()],
   };
 }
 
