@@ -7,10 +7,10 @@ import { CONSONANTS, formatSound } from '@/domain/phonology/letters';
 import { getConsonant } from '@/domain/phonology/phonemes';
 
 import { SoundTile } from './SoundTile';
-import { TileGroup } from './TileGroup';
 import { useAdultContentStyle } from '../common/adult/AdultScreen';
 import { Button } from '../common/adult/Button';
 import { Card } from '../common/adult/Card';
+import { ChipGroup } from '../common/adult/Chip';
 import { AppText } from '../common/AppText';
 import { FullScreenModal } from '../common/editor/FullScreenModal';
 
@@ -33,7 +33,7 @@ export function SoundPicker(props: Props): ReactElement {
     <FullScreenModal title={title} onClose={onClose}>
       <ScrollView contentContainerStyle={contentStyle}>
         <Card>
-          <TileGroup label={ITEM_STRINGS.letters}>
+          <ChipGroup isLabelVisible label={ITEM_STRINGS.letters}>
             {CONSONANTS.map((option) => (
               <SoundTile
                 key={option}
@@ -43,9 +43,9 @@ export function SoundPicker(props: Props): ReactElement {
                 onPress={() => setConsonant(option)}
               />
             ))}
-          </TileGroup>
+          </ChipGroup>
           <AppText variant="caption">{ITEM_STRINGS.soundPickerHint}</AppText>
-          <TileGroup label={ITEM_STRINGS.vowels}>
+          <ChipGroup isLabelVisible label={ITEM_STRINGS.vowels}>
             {units.map((unit) => (
               <SoundTile
                 key={unit}
@@ -55,7 +55,7 @@ export function SoundPicker(props: Props): ReactElement {
                 onPress={() => onSelect(unit)}
               />
             ))}
-          </TileGroup>
+          </ChipGroup>
         </Card>
         <Button
           label={ITEM_STRINGS.confirmSound}

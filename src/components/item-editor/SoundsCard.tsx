@@ -9,10 +9,10 @@ import { SPACING } from '@/theme/metrics';
 
 import { MissingFieldError } from './MissingFieldError';
 import { SoundTile } from './SoundTile';
-import { TileGroup } from './TileGroup';
 import { UnitField } from './UnitField';
 import { Banner } from '../common/adult/Banner';
 import { Card } from '../common/adult/Card';
+import { ChipGroup } from '../common/adult/Chip';
 import { FieldError } from '../common/adult/TextField';
 import { AppText } from '../common/AppText';
 
@@ -33,7 +33,7 @@ export function SoundsCard({ editor }: { editor: ItemEditor }): ReactElement {
   return (
     <Card title={ITEM_STRINGS.soundsTitle}>
       <Banner kind={isAnalysed ? 'success' : 'info'} message={message} />
-      <TileGroup label={FIELD_STRINGS.unitCount.name}>
+      <ChipGroup isLabelVisible label={FIELD_STRINGS.unitCount.name}>
         {UNIT_COUNTS.map((unitCount) => (
           <SoundTile
             key={unitCount}
@@ -43,7 +43,7 @@ export function SoundsCard({ editor }: { editor: ItemEditor }): ReactElement {
             onPress={() => void updateDraft((current) => changeSounds(current, { unitCount }))}
           />
         ))}
-      </TileGroup>
+      </ChipGroup>
       {!isAnalysed && <AppText variant="caption">{ITEM_STRINGS.unitCountHint}</AppText>}
       <MissingFieldError editor={editor} field="unitCount" />
       <View style={styles.units}>

@@ -17,8 +17,8 @@ import { SPACING } from '@/theme/metrics';
 import { MissingFieldError } from './MissingFieldError';
 import { SoundPicker } from './SoundPicker';
 import { SoundTile } from './SoundTile';
-import { TileGroup } from './TileGroup';
 import { Button } from '../common/adult/Button';
+import { ChipGroup } from '../common/adult/Chip';
 
 const UNIT_FIELDS = {
   openingUnit: { unitIndex: 0, suggestUnits: suggestOpeningUnits, formatUnit: formatOpeningUnit },
@@ -50,7 +50,7 @@ export function UnitField({ editor, field }: Props): ReactElement {
 
   return (
     <View style={styles.field}>
-      <TileGroup label={name}>
+      <ChipGroup isLabelVisible label={name}>
         {units.map((unit) => (
           <SoundTile
             key={unit}
@@ -66,7 +66,7 @@ export function UnitField({ editor, field }: Props): ReactElement {
           accessibilityLabel={formatOtherSoundLabel(name)}
           onPress={() => setPickerOpen(true)}
         />
-      </TileGroup>
+      </ChipGroup>
       <MissingFieldError editor={editor} field={field} />
       {isPickerOpen && (
         <SoundPicker

@@ -8,14 +8,14 @@ import { RADIUS, SPACING, TOUCH_TARGET } from '@/theme/metrics';
 import { POINTED_LINE_HEIGHT_RATIO } from '@/theme/typography';
 
 import { Card } from '../common/adult/Card';
-import { ChipGroup } from '../common/adult/Chip';
+import { CHIP_GAP, ChipGroup } from '../common/adult/Chip';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
 /** Large enough for a dagesh or a shin dot to be legible. */
 const LETTER_FONT_SIZE = 26;
-const OPTION_WIDTH = 47;
+const OPTION_WIDTH = 49;
 
 interface Props {
   consonants: string[];
@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: COLORS.inactive,
   },
-  wideOption: { minWidth: 2 * OPTION_WIDTH + SPACING.sm },
+  wideOption: { minWidth: 2 * OPTION_WIDTH + CHIP_GAP },
   selected: { backgroundColor: COLORS.primary, borderColor: COLORS.primary },
   pressed: { opacity: 0.65 },
   letter: { fontSize: LETTER_FONT_SIZE, lineHeight: LETTER_FONT_SIZE * POINTED_LINE_HEIGHT_RATIO },

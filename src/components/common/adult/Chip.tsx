@@ -7,6 +7,9 @@ import { RADIUS, SPACING } from '@/theme/metrics';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 
+/** Six 44-point options fit on one line of a card on a 360-point screen. */
+export const CHIP_GAP = 6;
+
 interface Props {
   label: string;
   accessibilityLabel?: string;
@@ -43,22 +46,27 @@ export function Chip({
   );
 }
 
-export function ChipGroup({
-  label,
-  children,
-}: {
+interface ChipGroupProps {
   label: string;
+  /** Shows `label` above the options. Otherwise only a screen reader presents it. */
+  isLabelVisible?: boolean;
   children: ReactNode;
-}): ReactElement {
+}
+
+export function ChipGroup({ label, isLabelVisible, children }: ChipGroupProps): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
-      {children}
+    <View style={styles.group}>
+      {isLabelVisible && <AppText variant="label">{label}</AppText>}
+      <View role="radiogroup" aria-label={label} style={styles.options}>
+        {children}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  group: { maxWidth: '100%', gap: CHIP_GAP },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: CHIP_GAP },
   chip: {
     minHeight: 44,
     minWidth: 44,
