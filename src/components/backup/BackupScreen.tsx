@@ -15,6 +15,7 @@ import { Banner } from '../common/adult/Banner';
 import { Card, RowCard } from '../common/adult/Card';
 import { Row, RowIcon } from '../common/adult/Row';
 import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
 
 export function BackupScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -28,7 +29,7 @@ export function BackupScreen(): ReactElement {
       <Card>
         <View style={styles.header}>
           <RowIcon name="shield-checkmark" tone={TONES.green} />
-          <View style={styles.headerText}>
+          <View style={styles.text}>
             <AppText variant="heading" role="heading">
               {BACKUP_STRINGS.createTitle}
             </AppText>
@@ -36,7 +37,12 @@ export function BackupScreen(): ReactElement {
           </View>
         </View>
         <AppText color={COLORS.secondaryText}>{BACKUP_STRINGS.createDescription}</AppText>
-        <Banner kind="warning" message={BACKUP_STRINGS.privacyWarning} />
+        <View style={styles.privacyNote}>
+          <Icon name="lock-open-outline" size={20} color={COLORS.warning} />
+          <AppText variant="caption" color={COLORS.warning} style={styles.text}>
+            {BACKUP_STRINGS.privacyWarning}
+          </AppText>
+        </View>
         {backup.sharedArchive && backup.hasUnsavedRounds && (
           <Banner kind="warning" message={BACKUP_STRINGS.unsavedRounds} />
         )}
@@ -62,5 +68,6 @@ export function BackupScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  headerText: { flex: 1 },
+  privacyNote: { flexDirection: 'row', gap: SPACING.sm },
+  text: { flex: 1 },
 });

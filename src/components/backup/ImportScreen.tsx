@@ -6,11 +6,12 @@ import { useAppNavigation, type ScreenProps } from '@/hooks/useAppNavigation';
 import { useBackupImport } from '@/hooks/useBackupImport';
 
 import { ArchiveContents } from './ArchiveContents';
-import { ImportOutcome } from './ImportOutcome';
 import { TransferProgress } from './TransferProgress';
 import { AdultScreen } from '../common/adult/AdultScreen';
 import { Button } from '../common/adult/Button';
+import { OutcomeState } from '../common/adult/OutcomeState';
 import { EmptyState } from '../common/adult/StatusViews';
+import { AppText } from '../common/AppText';
 
 /** Both routes accept both kinds of file. The route only chooses the opening text. */
 export function ImportScreen({ route }: ScreenProps<'Restore' | 'StationImport'>): ReactElement {
@@ -23,17 +24,16 @@ export function ImportScreen({ route }: ScreenProps<'Restore' | 'StationImport'>
   function renderContent(): ReactElement {
     if (isImported) {
       return (
-        <ImportOutcome kind="success" title={strings.doneTitle} message={strings.doneMessage} />
+        <OutcomeState kind="success" title={strings.doneTitle} message={strings.doneMessage} />
       );
     }
     if (errorMessage) {
       return (
-        <ImportOutcome
-          kind="error"
-          title={BACKUP_STRINGS.refusedTitle}
-          message={errorMessage}
-          note={BACKUP_STRINGS.nothingChanged}
-        />
+        <OutcomeState kind="error" title={BACKUP_STRINGS.refusedTitle} message={errorMessage}>
+          <AppText variant="caption" isCentered>
+            {BACKUP_STRINGS.nothingChanged}
+          </AppText>
+        </OutcomeState>
       );
     }
     if (preview) return <ArchiveContents preview={preview} />;

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getStationIconUri } from '@/data/stationArt';
-import { BACKUP_STRINGS, formatItemCount } from '@/data/strings/backupStrings';
+import { BACKUP_STRINGS } from '@/data/strings/backupStrings';
+import { formatItemCount } from '@/data/strings/commonStrings';
 import type { CustomStation } from '@/domain/schemas/station';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useCustomStation } from '@/hooks/useCustomStation';

@@ -18,7 +18,7 @@ import { SPACING } from '@/theme/metrics';
 import { FeedbackRow } from './FeedbackRow';
 import { RatingField } from './RatingField';
 import { AdultScreen, useAdultContentStyle } from '../common/adult/AdultScreen';
-import { Banner } from '../common/adult/Banner';
+import { Banner, FooterBanner } from '../common/adult/Banner';
 import { Button } from '../common/adult/Button';
 import { Card, RowCard } from '../common/adult/Card';
 import { UnsavedChangesDialog } from '../common/adult/ConfirmDialog';
@@ -72,9 +72,9 @@ export function FeedbackScreen(): ReactElement {
       hasOwnScrollView
       footer={
         <>
-          {errorMessage ? <Banner kind="error" message={errorMessage} /> : null}
+          {errorMessage ? <FooterBanner kind="error" message={errorMessage} /> : null}
           {shareResult && (
-            <Banner
+            <FooterBanner
               kind={shareResult === 'opened' ? 'success' : 'warning'}
               message={SHARE_RESULT_MESSAGES[shareResult]}
             />

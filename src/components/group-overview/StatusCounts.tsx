@@ -23,7 +23,7 @@ export function StatusCounts({ sections }: { sections: OverviewSection[] }): Rea
             accessible
             role="group"
             aria-label={`${STATUS_NAMES[status]}: ${overviews.length}`}
-            style={styles.count}
+            style={isLargeText ? styles.countRow : styles.count}
           >
             <View style={styles.value}>
               <Icon name={icon} size={18} color={color} />
@@ -31,7 +31,7 @@ export function StatusCounts({ sections }: { sections: OverviewSection[] }): Rea
                 {overviews.length}
               </AppText>
             </View>
-            <AppText variant="caption" isCentered style={styles.label}>
+            <AppText variant="caption" isCentered={!isLargeText} style={styles.label}>
               {STATUS_NAMES[status]}
             </AppText>
           </View>
@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row' },
   count: { flexGrow: 1, flexShrink: 1, alignItems: 'center' },
+  countRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   value: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  label: { fontSize: 13 },
+  label: { flexShrink: 1, fontSize: 13 },
 });

@@ -3,15 +3,17 @@ import { useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { COMMON_STRINGS } from '@/data/strings/commonStrings';
 import { ITEM_STRINGS } from '@/data/strings/itemEditorStrings';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useStores';
 import { COLORS } from '@/theme/colors';
-import { RADIUS, SPACING, TOUCH_TARGET } from '@/theme/metrics';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING, TOUCH_TARGET } from '@/theme/metrics';
 
 import { Banner } from '../common/adult/Banner';
-import { IconButton } from '../common/adult/Button';
+import { Button, IconButton } from '../common/adult/Button';
 import { FullScreenModal } from '../common/editor/FullScreenModal';
+import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
 const SHUTTER_SIZE = 76;
@@ -50,20 +52,38 @@ export function CameraModal({ onCapture, onClose }: Props): ReactElement {
           }
         >
           <View style={[styles.viewfinder, { width: viewfinderSize, height: viewfinderSize }]}>
-            <CameraView
-              ref={cameraRef}
-              facing={facing}
-              style={styles.camera}
-              onCameraReady={() => setStatus('ready')}
-              onMountError={(error) => {
-                logger.logError('Could not start the camera', error);
-                setStatus('failed');
-              }}
-            />
+            {status === 'failed' ? (
+              <View style={styles.placeholder}>
+                <Icon name="videocam-off-outline" size={64} color={COLORS.inactive} />
+              </View>
+            ) : (
+              <CameraView
+                ref={cameraRef}
+                facing={facing}
+                style={styles.camera}
+                onCameraReady={() =>
+                  setStatus((current) => (current === 'failed' ? current : 'ready'))
+                }
+                onMountError={(error) => {
+                  logger.logError('Could not start the camera', error);
+                  setStatus('failed');
+                }}
+              />
+            )}
           </View>
         </View>
         {(status === 'failed' || errorMessage !== null) && (
-          <Banner kind="error" message={ITEM_STRINGS.cameraFailed} />
+          <View style={styles.failure}>
+            <Banner kind="error" message={ITEM_STRINGS.cameraFailed}>
+              {status === 'failed' && (
+                <Button
+                  variant="onTint"
+                  label={COMMON_STRINGS.retry}
+                  onPress={() => setStatus('starting')}
+                />
+              )}
+            </Banner>
+          </View>
         )}
         <View style={styles.controls}>
           <IconButton
@@ -93,6 +113,13 @@ const styles = StyleSheet.create({
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   viewfinder: { position: 'absolute', overflow: 'hidden', borderRadius: RADIUS.childCard },
   camera: { flex: 1 },
+  placeholder: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: COLORS.secondaryText,
+  },
+  failure: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,6 +5,7 @@ import type { PermissionState } from '@/hooks/usePermission';
 
 import { Banner } from '../common/adult/Banner';
 import { Button } from '../common/adult/Button';
+import { ButtonRow } from '../common/editor/ButtonRow';
 
 /** Explains a refused permission. It can be requested again only while it is not blocked. */
 export function PermissionNotice({
@@ -16,10 +17,12 @@ export function PermissionNotice({
   if (!isRefused) return null;
   return (
     <Banner kind="warning" message={PERMISSION_MESSAGES[name]}>
-      {status === 'denied' && (
-        <Button label={ITEM_STRINGS.allowAccess} onPress={() => void requestAccess()} />
-      )}
-      <Button variant="onTint" label={ITEM_STRINGS.openSettings} onPress={openSettings} />
+      <ButtonRow>
+        {status === 'denied' && (
+          <Button label={ITEM_STRINGS.allowAccess} onPress={() => void requestAccess()} />
+        )}
+        <Button variant="onTint" label={ITEM_STRINGS.openSettings} onPress={openSettings} />
+      </ButtonRow>
     </Banner>
   );
 }

@@ -14,6 +14,7 @@ import { MissingFieldError } from './MissingFieldError';
 import { PermissionNotice } from './PermissionNotice';
 import { Banner } from '../common/adult/Banner';
 import { Card } from '../common/adult/Card';
+import { PictureRow } from '../common/adult/PictureRow';
 import { AppText } from '../common/AppText';
 import { ButtonRow } from '../common/editor/ButtonRow';
 import { PicturePicker } from '../common/editor/PicturePicker';
@@ -71,37 +72,33 @@ export function PictureCard({ editor, photoInput }: Props): ReactElement {
     setOpenModal('drawings');
   }
 
+  const preview = (
+    <View
+      accessible
+      role="img"
+      aria-label={draft.imageUri === null ? ITEM_STRINGS.noPicture : ITEM_STRINGS.chosenPicture}
+    >
+      <Thumbnail uri={draft.imageUri} size={PREVIEW_SIZE} />
+      {photoInput.isBusy && <ActivityIndicator color={COLORS.primary} style={styles.spinner} />}
+    </View>
+  );
   return (
     <Card title={ITEM_STRINGS.pictureTitle}>
-      <View style={styles.row}>
-        <View
-          accessible
-          role="img"
-          aria-label={draft.imageUri === null ? ITEM_STRINGS.noPicture : ITEM_STRINGS.chosenPicture}
-        >
-          <Thumbnail uri={draft.imageUri} size={PREVIEW_SIZE} />
-          {photoInput.isBusy && <ActivityIndicator color={COLORS.primary} style={styles.spinner} />}
-        </View>
-        <View style={styles.sources}>
-          <ButtonRow>
-            <SourceButton
-              icon="camera"
-              label={ITEM_STRINGS.camera}
-              onPress={() => void openSource(camera, () => setOpenModal('camera'))}
-            />
-            <SourceButton
-              icon="images"
-              label={ITEM_STRINGS.library}
-              onPress={() => void openSource(library, photoInput.pickFromLibrary)}
-            />
-            <SourceButton
-              icon="color-palette"
-              label={ITEM_STRINGS.drawings}
-              onPress={openDrawings}
-            />
-          </ButtonRow>
-        </View>
-      </View>
+      <PictureRow picture={preview}>
+        <ButtonRow>
+          <SourceButton
+            icon="camera"
+            label={ITEM_STRINGS.camera}
+            onPress={() => void openSource(camera, () => setOpenModal('camera'))}
+          />
+          <SourceButton
+            icon="images"
+            label={ITEM_STRINGS.library}
+            onPress={() => void openSource(library, photoInput.pickFromLibrary)}
+          />
+          <SourceButton icon="color-palette" label={ITEM_STRINGS.drawings} onPress={openDrawings} />
+        </ButtonRow>
+      </PictureRow>
       {triedPermission && <PermissionNotice permission={triedPermission} />}
       {photoInput.errorMessage ? <Banner kind="error" message={photoInput.errorMessage} /> : null}
       <ImportFailure mediaImport={photoInput.mediaImport} />
@@ -122,9 +119,13 @@ export function PictureCard({ editor, photoInput }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
-  spinner: { position: 'absolute', width: '100%', height: '100%', backgroundColor: COLORS.veil },
-  sources: { flex: 1 },
+  spinner: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    borderRadius: RADIUS.adultCard,
+    backgroundColor: COLORS.background,
+  },
   source: {
     minHeight: PREVIEW_SIZE,
     minWidth: 60,

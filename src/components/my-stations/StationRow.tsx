@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getStationIconUri } from '@/data/stationArt';
-import { formatItemCount } from '@/data/strings/backupStrings';
 import { joinLabel } from '@/data/strings/childStrings';
+import { formatItemCount } from '@/data/strings/commonStrings';
 import { formatStationStatus } from '@/data/strings/stationEditorStrings';
 import { countMissingItems } from '@/domain/editor/stationDraft';
 import type { CustomStation } from '@/domain/schemas/station';

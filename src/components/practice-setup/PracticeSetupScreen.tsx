@@ -12,6 +12,7 @@ import type { ChildProfile } from '@/domain/schemas/profile';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useChildReport } from '@/hooks/useChildReport';
 import { useChildSelection } from '@/hooks/useChildSelection';
+import { useLargeText } from '@/hooks/useLargeText';
 import { usePracticeConsonants, usePracticeStart } from '@/hooks/usePractice';
 
 import { OpeningModeCard } from './OpeningModeCard';
@@ -45,6 +46,7 @@ interface PracticeFormProps {
 
 function PracticeForm({ profile, onSelectChild }: PracticeFormProps): ReactElement {
   const { report, ...loadState } = useChildReport(profile);
+  const isLargeText = useLargeText();
   const startPractice = usePracticeStart(profile.id);
   // The choices persist while another exercise is selected; `plan` has only those that apply.
   const [choices, setChoices] = useState(DEFAULT_PLAN);
@@ -64,11 +66,14 @@ function PracticeForm({ profile, onSelectChild }: PracticeFormProps): ReactEleme
     );
   }
 
+  // With large text, the summary would take the room of the choices that it repeats.
   const footer = (
     <>
-      <AppText variant="caption" isCentered numberOfLines={2}>
-        {formatPlan(profile.name, plan)}
-      </AppText>
+      {!isLargeText && (
+        <AppText variant="caption" isCentered numberOfLines={2}>
+          {formatPlan(profile.name, plan)}
+        </AppText>
+      )}
       <Button label={PRACTICE_STRINGS.start} onPress={() => startPractice(plan)} />
     </>
   );

@@ -9,6 +9,7 @@ import { SPACING } from '@/theme/metrics';
 
 import { Card } from '../common/adult/Card';
 import { Chip, ChipGroup } from '../common/adult/Chip';
+import { PictureRow } from '../common/adult/PictureRow';
 import { TextField } from '../common/adult/TextField';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
@@ -23,26 +24,22 @@ export function DetailsCard({ form, wasSubmitted }: Props): ReactElement {
   const { fields, cleanName, nameError, isNameDuplicate, updateFields } = form;
   return (
     <Card>
-      <View style={styles.nameRow}>
-        <Avatar profile={fields} size={76} />
-        <View style={styles.nameField}>
-          <TextField
-            label={PROFILE_STRINGS.name}
-            placeholder={PROFILE_STRINGS.namePlaceholder}
-            value={fields.name}
-            onChangeText={(name) => updateFields({ name })}
-            hint={isNameDuplicate ? PROFILE_STRINGS.duplicateName : undefined}
-            errorMessage={wasSubmitted || cleanName !== '' ? nameError : null}
-            autoCapitalize="words"
-            autoComplete="off"
-            autoCorrect={false}
-            returnKeyType="done"
-          />
-        </View>
-      </View>
+      <PictureRow picture={<Avatar profile={fields} size={76} />}>
+        <TextField
+          label={PROFILE_STRINGS.name}
+          placeholder={PROFILE_STRINGS.namePlaceholder}
+          value={fields.name}
+          onChangeText={(name) => updateFields({ name })}
+          hint={isNameDuplicate ? PROFILE_STRINGS.duplicateName : undefined}
+          errorMessage={wasSubmitted || cleanName !== '' ? nameError : null}
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="done"
+        />
+      </PictureRow>
       <View style={styles.group}>
-        <AppText variant="label">{PROFILE_STRINGS.group}</AppText>
-        <ChipGroup label={PROFILE_STRINGS.group}>
+        <ChipGroup isLabelVisible label={PROFILE_STRINGS.group}>
           {GROUPS.map((group) => (
             <Chip
               key={group}
@@ -59,7 +56,5 @@ export function DetailsCard({ form, wasSubmitted }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  nameRow: { flexDirection: 'row', gap: SPACING.lg },
-  nameField: { flex: 1 },
   group: { gap: SPACING.sm },
 });

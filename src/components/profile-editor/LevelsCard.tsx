@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { COMMON_STRINGS } from '@/data/strings/commonStrings';
 import { formatFixedLevelCount, PROFILE_STRINGS } from '@/data/strings/profileStrings';
 import { EMPTY_SUMMARY } from '@/domain/progress/learningSummary';
 import { getLevel } from '@/domain/progress/levels';
@@ -12,10 +13,12 @@ import { TONES } from '@/theme/colors';
 import { SPACING } from '@/theme/metrics';
 
 import { LevelRow } from './LevelRow';
+import { Banner } from '../common/adult/Banner';
+import { Button } from '../common/adult/Button';
 import { RowCard } from '../common/adult/Card';
 import { Row, RowIcon } from '../common/adult/Row';
+import { LoadingState } from '../common/adult/StatusViews';
 import { AppText } from '../common/AppText';
-import { PendingRecords } from '../common/insights/RecordStates';
 
 interface Props {
   form: ProfileForm;
@@ -41,8 +44,17 @@ export function LevelsCard({ form, storedProfile }: Props): ReactElement {
 
 function LevelList({ form: { fields, updateFields }, storedProfile }: Props): ReactElement {
   const profiles = useMemo(() => (storedProfile ? [storedProfile] : []), [storedProfile]);
-  const { recordByChild, ...loadState } = useChildRecords(profiles);
-  if (!recordByChild) return <PendingRecords {...loadState} />;
+  const { recordByChild, hasFailed, retry } = useChildRecords(profiles);
+  if (!recordByChild && hasFailed) {
+    return (
+      <View style={styles.list}>
+        <Banner kind="error" message={PROFILE_STRINGS.levelsFailed}>
+          <Button variant="onTint" label={COMMON_STRINGS.retry} onPress={retry} />
+        </Banner>
+      </View>
+    );
+  }
+  if (!recordByChild) return <LoadingState />;
   const summary = (storedProfile && recordByChild[storedProfile.id]?.summary) ?? EMPTY_SUMMARY;
 
   function setFixedLevel(exerciseType: ExerciseType, level: Level | undefined): void {

@@ -14,7 +14,7 @@ import { DetailsCard } from './DetailsCard';
 import { LevelsCard } from './LevelsCard';
 import { TileCard } from './TileCard';
 import { AdultScreen, useAdultContentStyle } from '../common/adult/AdultScreen';
-import { Banner } from '../common/adult/Banner';
+import { FooterBanner } from '../common/adult/Banner';
 import { Button } from '../common/adult/Button';
 import { UnsavedChangesDialog } from '../common/adult/ConfirmDialog';
 
@@ -61,7 +61,7 @@ export function ProfileEditorScreen({ route }: ScreenProps<'ProfileEditor'>): Re
       hasOwnScrollView
       footer={
         <>
-          {footerError ? <Banner kind="error" message={footerError} /> : null}
+          {footerError ? <FooterBanner kind="error" message={footerError} /> : null}
           <Button
             label={COMMON_STRINGS.save}
             isBusy={isRunning}

@@ -11,7 +11,7 @@ import { useStoreValue } from '@/hooks/useStores';
 
 import { ProfileRow } from './ProfileRow';
 import { AdultScreen } from '../common/adult/AdultScreen';
-import { Banner } from '../common/adult/Banner';
+import { FooterBanner } from '../common/adult/Banner';
 import { Button } from '../common/adult/Button';
 import { RowCard } from '../common/adult/Card';
 import { NoChildrenScreen } from '../common/insights/RecordStates';
@@ -40,7 +40,7 @@ export function ProfilesScreen(): ReactElement {
     <AdultScreen
       footer={
         <>
-          {errorMessage ? <Banner kind="error" message={errorMessage} /> : null}
+          {errorMessage ? <FooterBanner kind="error" message={errorMessage} /> : null}
           <Button
             icon="add"
             label={COMMON_STRINGS.addChild}

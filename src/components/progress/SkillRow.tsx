@@ -59,7 +59,7 @@ export function SkillRow({ skill, weekCount, isExpanded, onPress }: Props): Reac
         </View>
       </View>
       {isPlayed ? (
-        <View style={styles.cells}>
+        <View style={[styles.cells, styles.result]}>
           <Sparkline skill={skill} weekCount={weekCount} />
           <AccuracyBadge skill={skill} />
         </View>
@@ -128,6 +128,7 @@ const styles = StyleSheet.create({
   stacked: { flexDirection: 'column', alignItems: 'stretch' },
   pressed: { backgroundColor: COLORS.pressed },
   cells: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  result: { justifyContent: 'space-between' },
   fill: { flex: 1 },
   badge: {
     minWidth: 72,

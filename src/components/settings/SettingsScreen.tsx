@@ -11,7 +11,7 @@ import { SPACING } from '@/theme/metrics';
 import { SwitchRow } from './SwitchRow';
 import { VolumeControl } from './VolumeControl';
 import { AdultScreen } from '../common/adult/AdultScreen';
-import { Banner } from '../common/adult/Banner';
+import { FooterBanner } from '../common/adult/Banner';
 import { RowCard } from '../common/adult/Card';
 import { RowIcon } from '../common/adult/Row';
 import { AppText } from '../common/AppText';
@@ -34,7 +34,7 @@ export function SettingsScreen(): ReactElement {
   }
 
   return (
-    <AdultScreen footer={errorMessage && <Banner kind="error" message={errorMessage} />}>
+    <AdultScreen footer={errorMessage && <FooterBanner kind="error" message={errorMessage} />}>
       <RowCard title={SETTINGS_STRINGS.soundSection}>
         <VolumeControl
           volume={settings.voiceVolume}

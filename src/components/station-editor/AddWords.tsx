@@ -5,7 +5,7 @@ import { MAX_ITEM_COUNT, type CustomStation } from '@/domain/schemas/station';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { TONES } from '@/theme/colors';
 
-import { Banner } from '../common/adult/Banner';
+import { FooterBanner } from '../common/adult/Banner';
 import { Button } from '../common/adult/Button';
 import { RowCard } from '../common/adult/Card';
 import { Row, RowIcon } from '../common/adult/Row';
@@ -47,7 +47,7 @@ export function FirstWordsCard({ customStation }: Props): ReactElement {
 export function AddWordButtons({ customStation }: Props): ReactElement {
   const { openItemEditor, openLibrary } = useWordRoutes(customStation.station.id);
   if (customStation.items.length >= MAX_ITEM_COUNT) {
-    return <Banner kind="info" message={STATION_STRINGS.stationFull} />;
+    return <FooterBanner kind="info" message={STATION_STRINGS.stationFull} />;
   }
   return (
     <ButtonRow>

@@ -8,6 +8,7 @@ import { COLORS } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
 import { Card } from '../common/adult/Card';
+import { PictureRow } from '../common/adult/PictureRow';
 import { TextField } from '../common/adult/TextField';
 import { PicturePicker } from '../common/editor/PicturePicker';
 import { Thumbnail } from '../common/editor/Thumbnail';
@@ -18,32 +19,32 @@ export function DetailsCard({ editor }: { editor: StationEditor }): ReactElement
   const { draft, updateDraft, customStation, titleErrorMessage, isChanged, saveStation } = editor;
   const [isPickerOpen, setPickerOpen] = useState(false);
   const iconUri = getStationIconUri(draft.iconId);
+  const iconButton = (
+    <Touchable
+      accessibilityLabel={STATION_STRINGS.changeIcon}
+      onPress={() => setPickerOpen(true)}
+      style={({ pressed }) => pressed && styles.pressed}
+    >
+      <Thumbnail uri={iconUri} size={76} />
+      <View style={styles.badge}>
+        <Icon name="swap-horizontal" size={16} color={COLORS.white} />
+      </View>
+    </Touchable>
+  );
   return (
     <Card>
-      <View style={styles.row}>
-        <Touchable
-          accessibilityLabel={STATION_STRINGS.changeIcon}
-          onPress={() => setPickerOpen(true)}
-          style={({ pressed }) => pressed && styles.pressed}
-        >
-          <Thumbnail uri={iconUri} size={76} />
-          <View style={styles.badge}>
-            <Icon name="swap-horizontal" size={16} color={COLORS.white} />
-          </View>
-        </Touchable>
-        <View style={styles.field}>
-          <TextField
-            label={STATION_STRINGS.titleLabel}
-            placeholder={STATION_STRINGS.titlePlaceholder}
-            value={draft.title}
-            errorMessage={titleErrorMessage}
-            autoFocus={!customStation}
-            returnKeyType="done"
-            onChangeText={(title) => void updateDraft((current) => ({ ...current, title }))}
-            onSubmitEditing={() => isChanged && void saveStation()}
-          />
-        </View>
-      </View>
+      <PictureRow picture={iconButton}>
+        <TextField
+          label={STATION_STRINGS.titleLabel}
+          placeholder={STATION_STRINGS.titlePlaceholder}
+          value={draft.title}
+          errorMessage={titleErrorMessage}
+          autoFocus={!customStation}
+          returnKeyType="done"
+          onChangeText={(title) => void updateDraft((current) => ({ ...current, title }))}
+          onSubmitEditing={() => isChanged && void saveStation()}
+        />
+      </PictureRow>
       {isPickerOpen && (
         <PicturePicker
           title={STATION_STRINGS.iconPickerTitle}
@@ -57,8 +58,6 @@ export function DetailsCard({ editor }: { editor: StationEditor }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.lg },
-  field: { flex: 1 },
   pressed: { opacity: 0.65 },
   badge: {
     position: 'absolute',

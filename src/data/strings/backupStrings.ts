@@ -14,7 +14,7 @@ import type { StoredValueName } from '@/domain/backup/storedValueName';
 import { MAX_ITEM_COUNT } from '@/domain/schemas/station';
 import { isStorageFullError } from '@/domain/storageWriteError';
 
-import { formatCount, formatStationCount } from './commonStrings';
+import { formatCount, formatItemCount, formatStationCount } from './commonStrings';
 
 export const BACKUP_STRINGS = {
   backupTitle: 'גיבוי ושחזור',
@@ -155,10 +155,6 @@ export function formatContents(childCount: number, stationCount: number): string
 
 export function formatCreationTime(createdAt: string): string {
   return `נוצר ב־${format(new Date(createdAt), 'd בMMMM yyyy, HH:mm', { locale: he })}`;
-}
-
-export function formatItemCount(itemCount: number): string {
-  return itemCount === 0 ? 'עדיין בלי מילים' : formatCount(itemCount, 'מילה אחת', 'מילים');
 }
 
 export function formatStationPreview({ isNew, words, newItemCount }: StationPreview): string {

@@ -42,6 +42,10 @@ export function formatStationCount(stationCount: number): string {
   return formatCount(stationCount, 'תחנה אחת', 'תחנות');
 }
 
+export function formatItemCount(itemCount: number): string {
+  return itemCount === 0 ? 'עדיין בלי מילים' : formatCount(itemCount, 'מילה אחת', 'מילים');
+}
+
 export function formatStarCount(starCount: number): string {
   return starCount === 0 ? 'אין עדיין כוכבים' : formatCount(starCount, 'כוכב אחד', 'כוכבים');
 }

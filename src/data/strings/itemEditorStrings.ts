@@ -92,10 +92,9 @@ export const FIELD_STRINGS: Record<RequiredField, { name: string; error: string 
 };
 
 export const PERMISSION_MESSAGES: Record<PermissionName, string> = {
-  microphone:
-    'אין גישה למיקרופון, ולכן אי אפשר להקליט או לשמור מילה בלי קול. אפשר להפעיל את המיקרופון בהגדרות המכשיר, בהרשאות של צלילי.',
-  camera: 'אין גישה למצלמה. אפשר להפעיל אותה בהגדרות המכשיר, או לבחור תמונה מהגלריה או איור.',
-  photoLibrary: 'אין גישה לגלריה. אפשר להפעיל אותה בהגדרות המכשיר, או לצלם או לבחור איור.',
+  microphone: 'אין גישה למיקרופון, ובלי קול אי אפשר לשמור את המילה. אפשר לאשר גישה בהגדרות המכשיר.',
+  camera: 'אין גישה למצלמה. אפשר לאשר גישה בהגדרות המכשיר, או לבחור תמונה מהגלריה או איור.',
+  photoLibrary: 'אין גישה לגלריה. אפשר לאשר גישה בהגדרות המכשיר, לצלם או לבחור איור.',
 };
 
 /** Names the first reason why the item cannot be saved, since its field may be out of view. */

@@ -12,7 +12,8 @@ export const STATION_STRINGS = {
     'בוחרים מילים מוכנות, או מצלמים ומקליטים מילים משלכם. ארבע מילים מספיקות כדי להתחיל לשחק.',
 
   missingTitle: 'התחנה לא נמצאה',
-  missingMessage: 'ייתכן שהיא נמחקה. חזרו לרשימת התחנות ובחרו תחנה אחרת.',
+  missingMessage: 'ייתכן שהיא נמחקה או נפגמה. אם יש לכם גיבוי, אפשר לשחזר אותה ממנו.',
+  leaveMissing: 'חזרה',
   newTitle: 'תחנה חדשה',
   editTitle: 'עריכת תחנה',
   titleLabel: 'שם התחנה',
@@ -29,7 +30,7 @@ export const STATION_STRINGS = {
   newWordDescription: 'עם תמונה שלכם ובקול שלכם',
   builtInWords: 'מילים מוכנות',
   builtInWordsDescription: 'נגיעה אחת מוסיפה מילה עם איור וקול',
-  stationFull: `בתחנה יש ${MAX_ITEM_COUNT} מילים, וזה המספר המרבי. כדי להוסיף מילה, מחקו אחרת או פתחו תחנה נוספת.`,
+  stationFull: `בתחנה יש ${MAX_ITEM_COUNT} מילים, וזה המספר המרבי. כדי להוסיף מילה, מחקו אחרת.`,
   deleteItemMessage: 'המילה תימחק מהתחנה, יחד עם התמונה וההקלטות שלה.',
 
   exercisesTitle: 'התרגילים בתחנה',
@@ -45,6 +46,7 @@ export const DRAFT_STRINGS = {
   title: 'טיוטות שלא נשמרו',
   untitledStation: 'תחנה בלי שם',
   untitledWord: 'מילה חדשה',
+  orphanedWord: 'מילה מתחנה שלא נמצאה',
   stationDescription: 'שם וסמל של תחנה',
   deleteTitle: 'למחוק את הטיוטה?',
   deleteMessage: 'מה שהקלדתם, צילמתם והקלטתם בה יימחק.',
@@ -59,6 +61,7 @@ export const LIBRARY_STRINGS = {
   noResultsTitle: 'לא מצאנו מילה כזאת',
   noResultsMessage: 'נסו כתיב אחר, או רק את תחילת המילה.',
   searchAllTopics: 'חיפוש בכל הנושאים',
+  full: 'התחנה מלאה',
   done: 'סיום',
   alreadyAdded: 'המילה כבר בתחנה. אפשר לערוך או למחוק אותה במסך התחנה.',
 } as const;

@@ -61,11 +61,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
   },
   content: { flexGrow: 1, paddingTop: SPACING.lg, gap: SPACING.lg },
+  // With large text and an open keyboard, a taller footer would hide the focused field.
   footer: {
+    maxHeight: '50%',
     paddingTop: SPACING.md,
     backgroundColor: COLORS.white,
     borderTopWidth: 1,
     borderTopColor: COLORS.divider,
   },
-  footerContent: { gap: SPACING.sm },
+  footerContent: { flexShrink: 1, gap: SPACING.sm },
 });

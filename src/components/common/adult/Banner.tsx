@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { COLORS } from '@/theme/colors';
@@ -43,8 +43,18 @@ export function Banner({ kind, message, children }: Props): ReactElement {
   );
 }
 
+/** A banner in an `AdultScreen` footer. Short of space, it scrolls and the buttons stay in view. */
+export function FooterBanner(props: Omit<Props, 'children'>): ReactElement {
+  return (
+    <ScrollView alwaysBounceVertical={false} style={styles.footerBanner}>
+      <Banner {...props} />
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
   banner: { gap: SPACING.sm, padding: SPACING.md, borderRadius: RADIUS.control },
+  footerBanner: { flexGrow: 0, borderRadius: RADIUS.control },
   messageRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   message: { flex: 1 },
 });

@@ -45,6 +45,9 @@ export function LoadingState(): ReactElement {
   return (
     <View style={styles.container}>
       <ActivityIndicator size="large" color={COLORS.primary} aria-label={COMMON_STRINGS.loading} />
+      <AppText aria-hidden color={COLORS.secondaryText}>
+        {COMMON_STRINGS.loading}
+      </AppText>
     </View>
   );
 }

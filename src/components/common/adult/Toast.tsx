@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -11,13 +11,14 @@ import { AppText } from '../AppText';
 
 const MIN_DURATION_MS = 3000;
 const DURATION_PER_CHARACTER_MS = 70;
-/** Clears the footer of an adult screen. */
+/** Clears the footer of an adult screen, whose height grows with the font. */
 const BOTTOM_OFFSET = 88;
 
 export function Toast(): ReactElement | null {
   const message = useStoreValue('toast', (state) => state.message);
   const hideToast = useStoreValue('toast', (state) => state.hideToast);
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   useAnnouncement(message);
 
   useEffect(() => {
@@ -31,7 +32,9 @@ export function Toast(): ReactElement | null {
 
   if (message === null) return null;
   return (
-    <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View
+      style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET * Math.max(1, fontScale) }]}
+    >
       <View style={styles.toast}>
         <AppText color={COLORS.white}>{message}</AppText>
       </View>

@@ -35,7 +35,7 @@ export function DraftList({ drafts, onDelete }: Props): ReactElement | null {
 
   function describeItemDraft({ stationId }: ItemDraft): string {
     const title = findCustomStation(customStations, stationId)?.station.title;
-    return formatWordDraftDescription(title ?? DRAFT_STRINGS.untitledStation);
+    return title === undefined ? DRAFT_STRINGS.orphanedWord : formatWordDraftDescription(title);
   }
 
   function resumeDraft(draft: Draft): void {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { DRAFT_STRINGS } from '@/data/strings/stationEditorStrings';
 
-import { Banner } from '../adult/Banner';
+import { FooterBanner } from '../adult/Banner';
 
 interface Props {
   errorMessage: string | null;
@@ -14,6 +14,8 @@ export function SaveProblemBanner({
   errorMessage,
   hasDraftWriteFailed,
 }: Props): ReactElement | null {
-  if (errorMessage) return <Banner kind="error" message={errorMessage} />;
-  return hasDraftWriteFailed ? <Banner kind="warning" message={DRAFT_STRINGS.writeFailed} /> : null;
+  if (errorMessage) return <FooterBanner kind="error" message={errorMessage} />;
+  return hasDraftWriteFailed ? (
+    <FooterBanner kind="warning" message={DRAFT_STRINGS.writeFailed} />
+  ) : null;
 }

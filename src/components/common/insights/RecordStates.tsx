@@ -7,6 +7,7 @@ import type { LoadState } from '@/hooks/useChildRecords';
 
 import { AdultScreen } from '../adult/AdultScreen';
 import { Button } from '../adult/Button';
+import { OutcomeState } from '../adult/OutcomeState';
 import { EmptyState, LoadingState } from '../adult/StatusViews';
 
 export function NoChildrenScreen({ message }: { message: string }): ReactElement {
@@ -28,8 +29,12 @@ export function NoChildrenScreen({ message }: { message: string }): ReactElement
 export function PendingRecords({ hasFailed, retry }: LoadState): ReactElement {
   if (!hasFailed) return <LoadingState />;
   return (
-    <EmptyState title={PROGRESS_STRINGS.loadErrorTitle} message={PROGRESS_STRINGS.loadErrorMessage}>
+    <OutcomeState
+      kind="error"
+      title={PROGRESS_STRINGS.loadErrorTitle}
+      message={PROGRESS_STRINGS.loadErrorMessage}
+    >
       <Button label={COMMON_STRINGS.retry} onPress={retry} />
-    </EmptyState>
+    </OutcomeState>
   );
 }

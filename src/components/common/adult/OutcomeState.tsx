@@ -1,11 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { COLORS } from '@/theme/colors';
 
-import { EmptyState } from '../common/adult/StatusViews';
-import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
+import { EmptyState } from './StatusViews';
+import { Icon } from '../Icon';
 
 const KINDS = {
   success: { icon: 'checkmark-circle', color: COLORS.success, fill: COLORS.successSoft },
@@ -16,10 +15,11 @@ interface Props {
   kind: keyof typeof KINDS;
   title: string;
   message: string;
-  note?: string;
+  children?: ReactNode;
 }
 
-export function ImportOutcome({ kind, title, message, note }: Props): ReactElement {
+/** A success or a failure that fills the screen. Screen readers announce it. */
+export function OutcomeState({ kind, title, message, children }: Props): ReactElement {
   const { icon, color, fill } = KINDS[kind];
   useAnnouncement(`${title}. ${message}`);
 
@@ -30,11 +30,7 @@ export function ImportOutcome({ kind, title, message, note }: Props): ReactEleme
       picture={<Icon name={icon} size={96} color={color} />}
       backdropColor={fill}
     >
-      {note ? (
-        <AppText variant="caption" isCentered>
-          {note}
-        </AppText>
-      ) : null}
+      {children}
     </EmptyState>
   );
 }
