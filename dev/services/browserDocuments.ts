@@ -49,6 +49,7 @@ export function createBrowserDocuments(): Documents {
     createPdf: async (html, fileName) =>
       createDownloadUri([html], fileName.replace(/(\.pdf)?$/, '.html')),
     async shareFile(uri) {
+      if (!('download' in HTMLAnchorElement.prototype)) return 'unavailable';
       const link = document.createElement('a');
       link.href = uri;
       link.download = fileNamesByUri.get(uri) ?? '';
