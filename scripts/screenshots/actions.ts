@@ -8,6 +8,7 @@ import type { ChildProfile } from '@/domain/schemas/profile';
 import { getMemberKey, getRecordKey } from '@/storage/keys';
 
 import { updateStoredValue } from './previewStorage';
+import { waitForRound, type OpenRound } from '../../test/e2e/support/playRounds';
 import type { PreviewPage } from '../../test/e2e/support/previewPage';
 
 export const CHILD_NAME = 'נועה';
@@ -43,6 +44,12 @@ export function fillField({ page }: PreviewPage, name: string, text: string): Pr
 
 export async function scrollToCenter(locator: Locator): Promise<void> {
   await locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
+export async function waitForOpenRound(preview: PreviewPage): Promise<OpenRound> {
+  const round = await waitForRound(preview);
+  if (!round) throw new Error('Expected an open round, but the closing screen is shown');
+  return round;
 }
 
 /** Restarts the app and opens the map of the first sample child, parked at `stationId`. */

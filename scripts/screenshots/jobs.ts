@@ -6,6 +6,7 @@ import { EDITOR_SCENARIOS } from './scenarios/editorScenarios';
 import { JOURNEY_SCENARIOS } from './scenarios/journeyScenarios';
 import { PLAYER_SCENARIOS } from './scenarios/playerScenarios';
 import { PROGRESS_SCENARIOS } from './scenarios/progressScenarios';
+import { WORD_FAULT_SCENARIOS } from './scenarios/wordFaultScenarios';
 
 const SCENARIOS = [
   ...JOURNEY_SCENARIOS,
@@ -13,6 +14,7 @@ const SCENARIOS = [
   ...ADULT_SCENARIOS,
   ...PROGRESS_SCENARIOS,
   ...EDITOR_SCENARIOS,
+  ...WORD_FAULT_SCENARIOS,
   ...BACKUP_SCENARIOS,
 ];
 

@@ -28,15 +28,3 @@ export async function updateStoredValue<Value>(
   const text = await runRequest<string>(preview, `get(${JSON.stringify(key)})`);
   await writeStoredText(preview, key, JSON.stringify(update(JSON.parse(text))));
 }
-
-/** Returns a script after which the object store's `methodName` throws `errorName`. */
-export function createStorageFaultScript(methodName: 'get' | 'put', errorName: string): string {
-  return `void (IDBObjectStore.prototype.${methodName} = () => {
-    throw new DOMException('Injected fault', '${errorName}');
-  })`;
-}
-
-/** Fails every write until the next reload. */
-export async function fillStorage({ page }: PreviewPage): Promise<void> {
-  await page.evaluate(createStorageFaultScript('put', 'QuotaExceededError'));
-}

@@ -1,9 +1,16 @@
+import { getBuiltInWords } from '@/data/builtInWords';
+import { MAX_ITEM_COUNT, type CustomStation } from '@/domain/schemas/station';
+import { getMemberKey } from '@/storage/keys';
+
 import { fillField, goBack, openAdultScreen, scrollToCenter, tapInOrder } from '../actions';
-import { fillStorage } from '../previewStorage';
+import { stallStorage } from '../faults';
+import { updateStoredValue, writeStoredText } from '../previewStorage';
 import type { Scenario } from '../scenario';
 
 const MY_STATIONS = 'התחנות שלי';
 const WORD_FIELD = 'המילה';
+const DRAFT_WRITE_MS = 1000;
+const FIRST_STATION_KEY = getMemberKey('station', 'sample-station-0');
 
 export const EDITOR_SCENARIOS: Scenario[] = [
   {
@@ -53,6 +60,8 @@ export const EDITOR_SCENARIOS: Scenario[] = [
     async run(preview, capture) {
       await openAdultScreen(preview, MY_STATIONS, /^המילים של הגן/, 'מילה חדשה');
       await capture('empty');
+      await fillField(preview, WORD_FIELD, 'בית ספר');
+      await capture('word-error');
       await fillField(preview, WORD_FIELD, 'שולחן');
       await capture('known-word');
       await fillField(preview, WORD_FIELD, 'סכה');
@@ -80,21 +89,56 @@ export const EDITOR_SCENARIOS: Scenario[] = [
     },
   },
   {
-    name: '43-word-faults',
+    name: '43-station-changes',
     sampleName: 'family',
     async run(preview, capture) {
-      // An empty list denies every permission.
-      await preview.page.context().clearPermissions();
-      await preview.page.context().grantPermissions([]);
-      await openAdultScreen(preview, MY_STATIONS, /^מילים מהטיול/, 'מילה חדשה', 'מצלמה');
-      await capture('camera-denied');
-      await scrollToCenter(preview.page.getByText(/^אין גישה למיקרופון/));
-      await capture('microphone-denied');
-      await fillField(preview, WORD_FIELD, 'שולחן');
-      await tapInOrder(preview, /^שימוש באיור/);
-      await fillStorage(preview);
-      await tapInOrder(preview, 'שמירה');
-      await capture('storage-full');
+      await openAdultScreen(preview, MY_STATIONS, /^מילים מהטיול/, /^מחיקת (?!התחנה)/);
+      await capture('delete-word-dialog');
+      await tapInOrder(preview, 'ביטול');
+      await fillField(preview, 'שם התחנה', 'הטיול לצפון');
+      await capture('renamed');
+      await fillField(preview, 'שם התחנה', 'מילים מהטיול');
+      await tapInOrder(preview, 'מילים מוכנות', 'חגים');
+      await preview.tap(preview.page.getByRole('checkbox', { checked: true }).first());
+      await capture('already-added');
+    },
+  },
+  {
+    name: '44-full-station',
+    sampleName: 'family',
+    async run(preview, capture) {
+      await updateStoredValue<CustomStation>(preview, FIRST_STATION_KEY, ({ station }) => ({
+        station,
+        items: getBuiltInWords(null)
+          .slice(0, MAX_ITEM_COUNT - 1)
+          .map(({ item }) => ({ ...item, stationId: station.id })),
+      }));
+      await preview.page.reload();
+      await openAdultScreen(preview, MY_STATIONS, /^המילים של הגן/, 'מילים מוכנות');
+      await fillField(preview, 'חיפוש מילה', 'ת');
+      await preview.tap(preview.page.getByRole('checkbox', { checked: false }).first());
+      await capture('word-library');
+      await tapInOrder(preview, 'סיום');
+      await capture('editor');
+    },
+  },
+  {
+    name: '45-missing-station',
+    sampleName: 'family',
+    async run(preview, capture) {
+      await openAdultScreen(preview, MY_STATIONS, /^המילים של הגן/, 'מילה חדשה');
+      await fillField(preview, WORD_FIELD, 'ספרון');
+      await preview.page.waitForTimeout(DRAFT_WRITE_MS);
+      await writeStoredText(preview, FIRST_STATION_KEY, '{');
+      await preview.page.reload();
+      await openAdultScreen(preview, MY_STATIONS, /^מחיקת הטיוטה/);
+      await capture('delete-draft-dialog');
+      await tapInOrder(preview, 'ביטול', /^המשך הטיוטה/);
+      await capture('not-found');
+      await goBack(preview);
+      await stallStorage(preview);
+      await tapInOrder(preview, /^מילים מהטיול/);
+      await capture('loading');
     },
   },
 ];

@@ -2,7 +2,8 @@ import { BUILT_IN_STATIONS } from '@/data/builtInStations';
 import { getIndexKey, VERSION_KEY } from '@/storage/keys';
 
 import { CHILD_NAME, fillField, goBack, openMapAt, tapInOrder } from '../actions';
-import { createStorageFaultScript, updateStoredValue, writeStoredText } from '../previewStorage';
+import { createStorageFaultScript } from '../faults';
+import { updateStoredValue, writeStoredText } from '../previewStorage';
 import type { Scenario } from '../scenario';
 
 /** Makes the next screen with a picture throw while it renders. */

@@ -1,25 +1,13 @@
 import { DEFAULT_SETTINGS } from '@/domain/schemas/settings';
 import { SETTINGS_KEY } from '@/storage/keys';
 
-import {
-  giveAnswer,
-  giveWrongAnswer,
-  playToEnd,
-  waitForRound,
-  type OpenRound,
-} from '../../../test/e2e/support/playRounds';
+import { giveAnswer, giveWrongAnswer, playToEnd } from '../../../test/e2e/support/playRounds';
 import type { PreviewPage } from '../../../test/e2e/support/previewPage';
-import { openAdultScreen, openExercise, tapInOrder } from '../actions';
+import { openAdultScreen, openExercise, tapInOrder, waitForOpenRound } from '../actions';
 import { writeStoredText } from '../previewStorage';
 import type { Capture, Scenario } from '../scenario';
 
 const FAST_PLAYBACK_RATE = 4;
-
-async function waitForOpenRound(preview: PreviewPage): Promise<OpenRound> {
-  const round = await waitForRound(preview);
-  if (!round) throw new Error('Expected an open round, but the closing screen is shown');
-  return round;
-}
 
 async function solveRounds(preview: PreviewPage, roundCount: number): Promise<void> {
   for (let index = 0; index < roundCount; index += 1) {

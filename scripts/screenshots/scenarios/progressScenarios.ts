@@ -1,5 +1,10 @@
+import type { ChildProfile } from '@/domain/schemas/profile';
+import { getMemberKey } from '@/storage/keys';
+
+import { playToEnd } from '../../../test/e2e/support/playRounds';
 import { openAdultScreen, scrollToCenter, tapInOrder } from '../actions';
-import { createStorageFaultScript } from '../previewStorage';
+import { disableSharing, failReads, fillStorage, stallStorage } from '../faults';
+import { updateStoredValue } from '../previewStorage';
 import type { Scenario } from '../scenario';
 
 export const PROGRESS_SCENARIOS: Scenario[] = [
@@ -17,8 +22,17 @@ export const PROGRESS_SCENARIOS: Scenario[] = [
       await capture('sounds-and-stations');
       await tapInOrder(preview, /^איפוס התחנה/);
       await capture('reset-dialog');
+      await fillStorage(preview);
+      await tapInOrder(preview, 'איפוס');
+      await capture('reset-failed');
       await tapInOrder(preview, 'ביטול', 'ייצוא');
       await capture('export-dialog');
+      await disableSharing(preview);
+      await tapInOrder(preview, 'דוח PDF');
+      await capture('sharing-unavailable');
+      await stallStorage(preview);
+      await tapInOrder(preview, /^טבלת סבבים/);
+      await capture('exporting');
     },
   },
   {
@@ -39,9 +53,49 @@ export const PROGRESS_SCENARIOS: Scenario[] = [
 
       await preview.page.reload();
       await preview.openAdultHome();
-      await preview.page.evaluate(createStorageFaultScript('get', 'UnknownError'));
+      await failReads(preview);
       await tapInOrder(preview, 'מבט על הקבוצה');
       await capture('load-failed');
+      await stallStorage(preview);
+      await tapInOrder(preview, 'ניסיון נוסף');
+      await capture('loading');
+    },
+  },
+  {
+    name: '32-group-filter',
+    sampleName: 'family',
+    async run(preview, capture) {
+      const key = getMemberKey('profile', 'sample-child-2');
+      await updateStoredValue<ChildProfile>(preview, key, (profile) => ({
+        ...profile,
+        group: 'kg',
+      }));
+      await preview.page.reload();
+      await openAdultScreen(preview, 'מבט על הקבוצה', 'ייצוא');
+      await capture('export-dialog');
+      await tapInOrder(preview, 'סגירה', 'גדולים');
+      await capture('empty');
+    },
+  },
+  {
+    name: '33-suggestion',
+    sampleName: 'class',
+    async run(preview, capture) {
+      await openAdultScreen(preview, 'התקדמות', /^בחירת ילד/, 'יונתן');
+      await capture('on-track');
+      await tapInOrder(preview, /^בחירת ילד/, 'תמר');
+      await capture('weak-skill');
+      await tapInOrder(preview, /^בחירת ילד/, 'מאיה', 'בחירת תרגול ממוקד', 'פירוק לצלילים');
+      await preview.tap('התחלה ומסירת המכשיר');
+      await playToEnd(preview);
+      await preview.page.reload();
+      await openAdultScreen(preview, 'התקדמות', /^בחירת ילד/, 'מאיה');
+      await capture('first-practice');
+      await scrollToCenter(preview.page.getByText(/^עד עכשיו היה רק תרגול/));
+      await capture('no-stations');
+      await stallStorage(preview);
+      await tapInOrder(preview, /^בחירת ילד/, 'אורי');
+      await capture('loading');
     },
   },
 ];
