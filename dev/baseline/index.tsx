@@ -1,4 +1,5 @@
 // The benchmark's reference: the libraries and fonts of the preview, and one empty screen.
+// With `?touch` it shows the reference for touches instead.
 import '@react-native-community/slider';
 import 'date-fns/format';
 import 'date-fns/locale/he';
@@ -24,7 +25,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { registerRootComponent } from 'expo';
 import { useFonts } from 'expo-font';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -36,6 +37,11 @@ function EmptyScreen(): ReactElement {
   return <View role="button" aria-label="baseline" />;
 }
 
+function getScreen(): ComponentType {
+  const isTouchReference = new URLSearchParams(window.location.search).has('touch');
+  return isTouchReference ? require('./TouchReference').TouchReference : EmptyScreen;
+}
+
 function BaselineApp(): ReactElement | null {
   const [areFontsLoaded] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
   if (!areFontsLoaded) return null;
@@ -43,7 +49,7 @@ function BaselineApp(): ReactElement | null {
     <GestureHandlerRootView>
       <NavigationContainer>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Empty" component={EmptyScreen} />
+          <Stack.Screen name="Empty" getComponent={getScreen} />
         </Stack.Navigator>
       </NavigationContainer>
     </GestureHandlerRootView>

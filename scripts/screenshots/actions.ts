@@ -95,6 +95,6 @@ export async function openExercise(
   }));
   await openMapAt(preview, stationId);
   await preview.rideToStation(content.station.title);
-  await preview.forgetClips();
+  await preview.clearPlayedClips();
   await preview.tap('יוצאים לדרך');
 }

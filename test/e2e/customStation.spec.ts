@@ -26,7 +26,7 @@ async function recordClip(preview: PreviewPage, title: string): Promise<string> 
   await preview.tap(`הקלטת ${title}`);
   await preview.page.waitForTimeout(RECORDING_MS);
   await preview.tap(`סיום ההקלטה של ${title}`);
-  await preview.forgetClips();
+  await preview.clearPlayedClips();
   await preview.tap(`השמעת ${title}`);
   await expect.poll(() => preview.getPlayedClips()).toEqual([expect.stringMatching(/^blob:/)]);
   return (await preview.getPlayedClips()).join();

@@ -32,7 +32,7 @@ export async function waitForRound(preview: PreviewPage): Promise<OpenRound | nu
     const clips = await preview.getPlayedClips();
     if (await preview.getControl('דילוג על ההדגמה').isVisible()) {
       await preview.tap('דילוג על ההדגמה');
-      await preview.forgetClips();
+      await preview.clearPlayedClips();
     } else {
       const [board] = await readBoard(preview);
       const answers = board && findAnswers(board.boardId, board.labels, clips);
@@ -55,7 +55,7 @@ export async function giveAnswer(
     const target = preview.getControl(targetLabel, getBoard(preview));
     await preview.drag(await preview.getCenter(option), await preview.getCenter(target));
   }
-  await preview.forgetClips();
+  await preview.clearPlayedClips();
 }
 
 export async function giveWrongAnswer(preview: PreviewPage, round: OpenRound): Promise<void> {

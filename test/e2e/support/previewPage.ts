@@ -6,15 +6,14 @@ export interface Point {
   y: number;
 }
 
+export type TouchType = 'touchStart' | 'touchMove' | 'touchEnd';
+
 const DRAG_STEP_COUNT = 8;
 const TAP_DURATION_MS = 80;
 
 /** Drives the preview with real touch input, through the labels that a screen reader reads. */
 export class PreviewPage {
-  /** An idle time before each touch, in which the page finishes the driver's own queries. */
-  touchDelayMs = 0;
-
-  private constructor(
+  protected constructor(
     readonly page: Page,
     readonly session: CDPSession,
   ) {}
@@ -40,13 +39,13 @@ export class PreviewPage {
     await this.page.evaluate(`window.playbackRate = ${playbackRate}`);
   }
 
-  /** Returns the asset id of each bundled clip played since `forgetClips`. */
+  /** Returns the asset id of each bundled clip played since `clearPlayedClips`. */
   async getPlayedClips(): Promise<string[]> {
     const urls = await this.page.evaluate<string[]>('window.playedUrls');
     return urls.map((url) => /audio\/(\w+\/\w+)/.exec(url)?.[1] ?? url);
   }
 
-  async forgetClips(): Promise<void> {
+  async clearPlayedClips(): Promise<void> {
     await this.page.evaluate('window.playedUrls = []');
   }
 
@@ -65,11 +64,7 @@ export class PreviewPage {
     return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
   }
 
-  async sendTouch(
-    type: 'touchStart' | 'touchMove' | 'touchEnd',
-    ...points: Point[]
-  ): Promise<void> {
-    if (type === 'touchStart') await this.page.waitForTimeout(this.touchDelayMs);
+  async sendTouch(type: TouchType, ...points: Point[]): Promise<void> {
     const touchPoints = points.map((point, id) => ({ ...point, id }));
     await this.session.send('Input.dispatchTouchEvent', { type, touchPoints });
   }
