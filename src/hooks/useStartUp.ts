@@ -15,13 +15,10 @@ export function useStartUp(): { status: StartUpStatus; retryStartUp(): void } {
 
   useEffect(() => {
     if (status !== 'loading') return;
-    startStores(services, stores).then(
-      () => setStatus('ready'),
-      (error: unknown) => {
-        services.logger.logError('Could not load the stored data', error);
-        setStatus(error instanceof NewerFormatError ? 'newerFormat' : 'startFailed');
-      },
-    );
+    startStores(services, stores, () => setStatus('ready')).catch((error: unknown) => {
+      services.logger.logError('Could not load the stored data', error);
+      setStatus(error instanceof NewerFormatError ? 'newerFormat' : 'startFailed');
+    });
   }, [status, services, stores]);
 
   useEffect(() => {

@@ -32,21 +32,37 @@ export function createStores(services: Services): Stores {
   return { ...shared, toast: createToastStore(), play: createPlayStore(services, shared) };
 }
 
-/** Reads the stored data into the stores. Call it again after an import. */
-export async function loadStores(stores: Stores): Promise<void> {
+async function loadPickerData({ settings, profiles }: Stores): Promise<void> {
+  await Promise.all([settings.getState().loadSettings(), profiles.getState().loadProfiles()]);
+}
+
+async function loadRemainingData({ notices, stations, records }: Stores): Promise<void> {
   await Promise.all([
-    stores.settings.getState().loadSettings(),
-    stores.notices.getState().loadNotices(),
-    stores.profiles.getState().loadProfiles(),
-    stores.stations.getState().loadStations(),
-    stores.records.getState().reloadRecords(),
+    notices.getState().loadNotices(),
+    stations.getState().loadStations(),
+    records.getState().reloadRecords(),
   ]);
 }
 
-/** Opens the storage and loads what the first screen needs. Reads no history. */
-export async function startStores(services: Services, stores: Stores): Promise<void> {
+/** Reads the stored data into the stores again, after an import. */
+export async function loadStores(stores: Stores): Promise<void> {
+  await Promise.all([loadPickerData(stores), loadRemainingData(stores)]);
+}
+
+/**
+ * Opens the storage and loads the stores, without reading any history. `onPickerReady` is called
+ * before the stations load. The map still opens after them, because it waits for a child's record
+ * and the repository runs its calls in order.
+ */
+export async function startStores(
+  services: Services,
+  stores: Stores,
+  onPickerReady?: () => void,
+): Promise<void> {
   await services.repository.open();
-  await loadStores(stores);
+  await loadPickerData(stores);
+  onPickerReady?.();
+  await loadRemainingData(stores);
   // Not awaited: it ends long before an adult can pass the gate and create a file.
   void stores.stations.getState().deleteUnusedMedia();
 }

@@ -17,6 +17,16 @@ test('a failed start can be retried', async () => {
   expect(screen.getByLabelText('הוספת ילד/ה')).toBeOnTheScreen();
 });
 
+test('a failure to read the stations after the picker has opened can be retried', async () => {
+  const services = createFakeServices();
+  jest.spyOn(services.repository, 'getCustomStations').mockRejectedValueOnce(new Error('Locked'));
+  await renderApp(services);
+
+  await pressControl('ניסיון נוסף');
+
+  expect(screen.getByLabelText('הוספת ילד/ה')).toBeOnTheScreen();
+});
+
 test('data from a newer release asks for an update', async () => {
   const services = createFakeServices();
   jest.spyOn(services.repository, 'open').mockRejectedValue(new NewerFormatError(2, 1));
