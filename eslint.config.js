@@ -74,7 +74,7 @@ module.exports = defineConfig([
   },
   {
     // React Navigation loads a screen lazily through `require` in `getComponent`.
-    files: ['src/navigation/*.tsx'],
+    files: ['src/navigation/*.tsx', 'dev/baseline/index.tsx'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {

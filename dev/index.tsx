@@ -10,7 +10,7 @@ import { createPreviewServices } from './services/createPreviewServices';
 const ROOT_PROPS = { dir: 'rtl', lang: 'he', style: { flex: 1 } };
 
 async function startApp(query: URLSearchParams): Promise<void> {
-  const services = await createPreviewServices();
+  const services = createPreviewServices();
   const sampleName = query.get('sample');
   if (sampleName !== null) await loadSampleData(sampleName, services);
 

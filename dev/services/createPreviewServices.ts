@@ -12,14 +12,22 @@ import { createBrowserRecorder } from './browserRecorder';
 import { createIndexedDbMediaStore } from './indexedDbMediaStore';
 import { createIndexedDbStorage } from './indexedDbStorage';
 
-export async function createPreviewServices(): Promise<Services> {
+export function createPreviewServices(): Services {
   const logger = createConsoleLogger();
+  const repository = createRepository(createIndexedDbStorage());
+  const media = createIndexedDbMediaStore(randomUUID);
   return {
-    repository: createRepository(createIndexedDbStorage()),
+    repository: {
+      ...repository,
+      // A phone's files need no loading, so the app waits only for the repository.
+      async open() {
+        await Promise.all([repository.open(), media.ready]);
+      },
+    },
     audio: createBrowserAudioOutput(logger),
     recorder: createBrowserRecorder(),
     photos: createExpoPhotos(),
-    media: await createIndexedDbMediaStore(randomUUID),
+    media,
     documents: createBrowserDocuments(),
     permissions: createBrowserPermissions(),
     // Chromium reports a console error when a page vibrates during its first touch.

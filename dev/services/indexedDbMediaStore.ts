@@ -19,13 +19,20 @@ function getExtension(blob: Blob): string {
   return entry[0];
 }
 
-/** `resolveUri` is synchronous, so every file has an object URL before the store is returned. */
-export async function createIndexedDbMediaStore(createId: () => string): Promise<MediaStore> {
+interface IndexedDbMediaStore extends MediaStore {
+  /** Resolves when every file has an object URL, which the synchronous `resolveUri` needs. */
+  ready: Promise<void>;
+}
+
+export function createIndexedDbMediaStore(createId: () => string): IndexedDbMediaStore {
   const store = createStore('tslili-media', 'files');
-  const storedFiles = await entries<string, Blob>(store);
-  const urisByFileName = new Map(
-    storedFiles.map(([fileName, blob]) => [fileName, URL.createObjectURL(blob)]),
-  );
+  const urisByFileName = new Map<string, string>();
+
+  async function createUris(): Promise<void> {
+    for (const [fileName, blob] of await entries<string, Blob>(store)) {
+      urisByFileName.set(fileName, URL.createObjectURL(blob));
+    }
+  }
 
   function revokeUri(fileName: string): void {
     const uri = urisByFileName.get(fileName);
@@ -40,6 +47,7 @@ export async function createIndexedDbMediaStore(createId: () => string): Promise
   }
 
   return {
+    ready: createUris(),
     async importFile(sourceUri) {
       const blob = await (await fetch(sourceUri)).blob();
       const fileName = `${createId()}.${getExtension(blob)}`;
