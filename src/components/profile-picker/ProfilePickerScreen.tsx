@@ -1,5 +1,5 @@
 import { useDeferredValue, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { createPromptCue } from '@/data/scripts/cues';
 import { CHILD_STRINGS } from '@/data/strings/childStrings';
@@ -24,15 +24,13 @@ export function ProfilePickerScreen(): ReactElement {
   const layout = useChildLayout();
   const { height, insets, scale } = layout;
   const isEmpty = profiles.length === 0;
-  // The tiles come first; the scenery follows in a background render.
-  const hasScenery = useDeferredValue(true, false);
+  // The rows in view come first; the scenery and the other rows follow in a background render.
+  const isComplete = useDeferredValue(true, false);
   useScreenSpeech([createPromptCue(isEmpty ? 'picker_empty' : 'picker_choose')]);
 
   const tiles: (ChildProfile | null)[] = [...profiles, null];
-  const { tileSize, gap, columnCount, rowCount, railY, gridMargin } = getPickerLayout(
-    layout,
-    tiles.length,
-  );
+  const { tileSize, gap, columnCount, rowCount, visibleRowCount, railY, gridMargin } =
+    getPickerLayout(layout, tiles.length);
 
   async function openMap(childId: string): Promise<void> {
     stores.speech.getState().playEffect('pop');
@@ -63,24 +61,25 @@ export function ProfilePickerScreen(): ReactElement {
     );
   }
 
-  const rows = Array.from({ length: rowCount }, (_, rowIndex) =>
+  const rows = Array.from({ length: isComplete ? rowCount : visibleRowCount }, (_, rowIndex) =>
     tiles.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
   );
 
   return (
     <View style={styles.screen}>
-      {hasScenery && <TiledLayer name="meadow" top={railY} height={height - railY} />}
+      {isComplete && <TiledLayer name="meadow" top={railY} height={height - railY} />}
       <View style={[styles.header, { height: railY + RAILS_HEIGHT * scale }]}>
-        {hasScenery && <PickerHeader railY={railY} />}
+        {isComplete && <PickerHeader railY={railY} />}
       </View>
-      <FlatList
-        data={rows}
-        initialNumToRender={4}
+      <ScrollView
         contentContainerStyle={{ gap, paddingTop: gridMargin, paddingBottom: insets.bottom + gap }}
-        renderItem={({ item: row }) => (
-          <View style={[styles.row, { gap }]}>{row.map(renderTile)}</View>
-        )}
-      />
+      >
+        {rows.map((row, rowIndex) => (
+          <View key={rowIndex} style={[styles.row, { gap }]}>
+            {row.map(renderTile)}
+          </View>
+        ))}
+      </ScrollView>
       {!isEmpty && (
         <TopBar>
           <View />

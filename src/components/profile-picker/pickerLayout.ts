@@ -18,6 +18,8 @@ interface PickerLayout {
   gap: number;
   columnCount: number;
   rowCount: number;
+  /** The rows that are mostly in view before scrolling. */
+  visibleRowCount: number;
   railY: number;
   /** The space between the rails and the first row. */
   gridMargin: number;
@@ -36,12 +38,14 @@ export function getPickerLayout(
     const maxColumnCount = Math.max(1, Math.floor((width - gap) / (tileSize + gap)));
     const rowCount = Math.ceil(tileCount / maxColumnCount);
     const columnCount = Math.ceil(tileCount / rowCount);
-    const gridHeight = rowCount * (tileSize * TILE_HEIGHT_RATIO + gap);
+    const rowHeight = tileSize * TILE_HEIGHT_RATIO + gap;
+    const gridHeight = rowCount * rowHeight;
     const spareHeight = height - insets.bottom - RAILS_HEIGHT * scale - gridHeight;
     const fittingRailY = Math.min(spareHeight - 2 * minMargin, height * MAX_HEADER_FRACTION);
     const railY = Math.max(minRailY, fittingRailY);
     const gridMargin = Math.max(minMargin, (spareHeight - railY) / 2);
-    return { tileSize, gap, columnCount, rowCount, railY, gridMargin };
+    const visibleRowCount = Math.min(rowCount, Math.round((height - railY) / rowHeight));
+    return { tileSize, gap, columnCount, rowCount, visibleRowCount, railY, gridMargin };
   }
 
   const largeLayout = layOutTiles((tileCount === 1 ? ONLY_TILE_SIZE : LARGE_TILE_SIZE) * scale);
