@@ -50,6 +50,7 @@ export async function runJob(
     stateCount += 1;
     await page.waitForTimeout(delayMs);
     if (pendingStateNames && !pendingStateNames.delete(stateName)) return;
+    await page.waitForFunction('[...document.images].every((image) => image.complete)');
 
     const stateNumber = String(stateCount).padStart(2, '0');
     const fileName = `${scenario.name}-${stateNumber}-${stateName}${device.fileNameSuffix}.webp`;
