@@ -5,25 +5,19 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { COLORS } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
+import { MESSAGE_KINDS } from './messageKinds';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
-const KINDS = {
-  info: { icon: 'information-circle', color: COLORS.primary, fill: COLORS.primarySoft },
-  success: { icon: 'checkmark-circle', color: COLORS.success, fill: COLORS.successSoft },
-  warning: { icon: 'warning', color: COLORS.warning, fill: COLORS.warningSoft },
-  error: { icon: 'alert-circle', color: COLORS.danger, fill: COLORS.dangerSoft },
-} as const;
-
 interface Props {
-  kind: keyof typeof KINDS;
+  kind: keyof typeof MESSAGE_KINDS;
   message: string;
   /** An action below the message. */
   children?: ReactNode;
 }
 
 export function Banner({ kind, message, children }: Props): ReactElement {
-  const { icon, color, fill } = KINDS[kind];
+  const { icon, color, fill } = MESSAGE_KINDS[kind];
   useAnnouncement(kind === 'info' ? null : message);
   return (
     <View style={[styles.banner, { backgroundColor: fill }]}>

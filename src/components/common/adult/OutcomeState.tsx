@@ -1,18 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { COLORS } from '@/theme/colors';
 
+import { MESSAGE_KINDS } from './messageKinds';
 import { EmptyState } from './StatusViews';
 import { Icon } from '../Icon';
 
-const KINDS = {
-  success: { icon: 'checkmark-circle', color: COLORS.success, fill: COLORS.successSoft },
-  error: { icon: 'alert-circle', color: COLORS.danger, fill: COLORS.dangerSoft },
-} as const;
-
 interface Props {
-  kind: keyof typeof KINDS;
+  kind: 'success' | 'error';
   title: string;
   message: string;
   children?: ReactNode;
@@ -20,7 +15,7 @@ interface Props {
 
 /** A success or a failure that fills the screen. Screen readers announce it. */
 export function OutcomeState({ kind, title, message, children }: Props): ReactElement {
-  const { icon, color, fill } = KINDS[kind];
+  const { icon, color, fill } = MESSAGE_KINDS[kind];
   useAnnouncement(`${title}. ${message}`);
 
   return (
