@@ -19,7 +19,7 @@ export function createPreviewServices(): Services {
   return {
     repository: {
       ...repository,
-      // A phone's files need no loading, so the app waits only for the repository.
+      // The app awaits only `open` at start-up, so it also covers the media stand-in's loading.
       async open() {
         await Promise.all([repository.open(), media.ready]);
       },
