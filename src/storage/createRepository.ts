@@ -24,10 +24,10 @@ import {
 import { removeChild, removeStation } from './deletions';
 import { mergeImportedData } from './importMerge';
 import { createJournalledStorage } from './journal';
-import { DISMISSED_KEY, getMemberKey, NOTICES_KEY, SETTINGS_KEY } from './keys';
+import { DISMISSED_KEY, getMemberKey, NOTICES_KEY, SETTINGS_KEY, VERSION_KEY } from './keys';
 import type { KeyValueStorage } from './keyValueStorage';
 import { readReferencedFileNames } from './mediaReferences';
-import { MIGRATION_STEPS, readFormatVersion, runMigrations } from './migrations';
+import { MIGRATION_STEPS, parseFormatVersion, runMigrations } from './migrations';
 import { readPreservedValues } from './preservedValues';
 import type { Repository } from './repository';
 import { createSerialQueue } from './serialQueue';
@@ -65,7 +65,8 @@ export function createRepository(keyValueStorage: KeyValueStorage): Repository {
     open: () =>
       enqueue(async () => {
         // The version comes first: the journal of a later release must stay untouched.
-        const version = await readFormatVersion(keyValueStorage, MIGRATION_STEPS);
+        const markerText = await keyValueStorage.getItem(VERSION_KEY);
+        const version = parseFormatVersion(markerText, MIGRATION_STEPS);
         await journalledStorage.recoverTransaction();
         if (version < MIGRATION_STEPS.length)
           await runMigrations(journalledStorage, MIGRATION_STEPS);

@@ -26,14 +26,14 @@ async function createIndexes(storage: KeyValueStorage): Promise<void> {
 export const MIGRATION_STEPS: readonly MigrationStep[] = [createIndexes];
 
 /**
- * Writes nothing. An absent or unreadable marker reads as version 0, and a version beyond `steps`
- * rejects with `NewerFormatError`.
+ * An absent or unreadable `markerText` reads as version 0, and a version beyond `steps` throws
+ * `NewerFormatError`.
  */
-export async function readFormatVersion(
-  storage: KeyValueStorage,
+export function parseFormatVersion(
+  markerText: string | null,
   steps: readonly MigrationStep[],
-): Promise<number> {
-  const version = parseJson(await storage.getItem(VERSION_KEY), versionSchema) ?? 0;
+): number {
+  const version = parseJson(markerText, versionSchema) ?? 0;
   if (version > steps.length) throw new NewerFormatError(version, steps.length);
   return version;
 }
@@ -42,8 +42,8 @@ export async function runMigrations(
   storage: KeyValueStorage,
   steps: readonly MigrationStep[],
 ): Promise<void> {
-  const storedVersion = await readFormatVersion(storage, steps);
   const markerText = await storage.getItem(VERSION_KEY);
+  const storedVersion = parseFormatVersion(markerText, steps);
   if (markerText !== null && parseJson(markerText, versionSchema) === null) {
     await preserveValue(storage, VERSION_KEY, markerText);
   }
