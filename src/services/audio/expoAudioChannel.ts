@@ -114,6 +114,7 @@ export function createExpoAudioChannel(logger: Logger): ExpoAudioChannel {
     },
     stop: () => endPlayback('stopped'),
     setVolume(newVolume) {
+      if (newVolume === volume) return;
       volume = newVolume;
       if (connection) connection.player.volume = volume;
     },
