@@ -46,6 +46,10 @@ export async function scrollToCenter(locator: Locator): Promise<void> {
   await locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }
 
+export function scrollToText({ page }: PreviewPage, text: RegExp): Promise<void> {
+  return scrollToCenter(page.getByText(text).first());
+}
+
 export async function waitForOpenRound(preview: PreviewPage): Promise<OpenRound> {
   const round = await waitForRound(preview);
   if (!round) throw new Error('Expected an open round, but the closing screen is shown');

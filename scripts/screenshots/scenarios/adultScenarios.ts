@@ -10,6 +10,7 @@ import {
   openAdultScreen,
   openExercise,
   scrollToCenter,
+  scrollToText,
   tapInOrder,
   waitForOpenRound,
 } from '../actions';
@@ -112,7 +113,7 @@ export const ADULT_SCENARIOS: Scenario[] = [
       await disableSharing(preview);
       await fillField(preview, 'המשוב שלכם', 'נשמח לתחנה על כלי נגינה.');
       await tapInOrder(preview, 'שמירה ושיתוף');
-      await scrollToCenter(preview.page.getByText('נשמר, עוד לא שותף'));
+      await scrollToText(preview, /נשמר, עוד לא שותף/);
       await capture('sharing-unavailable');
       await goBack(preview);
       await failReads(preview);

@@ -2,7 +2,7 @@ import type { ChildProfile } from '@/domain/schemas/profile';
 import { getMemberKey } from '@/storage/keys';
 
 import { playToEnd } from '../../../test/e2e/support/playRounds';
-import { openAdultScreen, scrollToCenter, tapInOrder } from '../actions';
+import { openAdultScreen, scrollToText, tapInOrder } from '../actions';
 import { disableSharing, failReads, fillStorage, stallStorage } from '../faults';
 import { updateStoredValue } from '../previewStorage';
 import type { Scenario } from '../scenario';
@@ -16,9 +16,9 @@ export const PROGRESS_SCENARIOS: Scenario[] = [
       await openAdultScreen(preview, 'התקדמות');
       await capture('summary');
       await tapInOrder(preview, 'צליל סוגר');
-      await scrollToCenter(preview.page.getByText(/^בסבבים האחרונים/));
+      await scrollToText(preview, /^בסבבים האחרונים/);
       await capture('weekly-chart');
-      await scrollToCenter(preview.page.getByText('תחנות', { exact: true }));
+      await scrollToText(preview, /^תחנות$/);
       await capture('sounds-and-stations');
       await tapInOrder(preview, /^איפוס התחנה/);
       await capture('reset-dialog');
@@ -44,7 +44,7 @@ export const PROGRESS_SCENARIOS: Scenario[] = [
       await preview.getControl(/^נועה\./).waitFor();
       await capture('table');
       await tapInOrder(preview, 'כיתה א׳');
-      await scrollToCenter(preview.page.getByText('מקרא'));
+      await scrollToText(preview, /מקרא/);
       await capture('legend');
       await tapInOrder(preview, /^אלכסנדרה/);
       await capture('child-progress');
@@ -91,7 +91,7 @@ export const PROGRESS_SCENARIOS: Scenario[] = [
       await preview.page.reload();
       await openAdultScreen(preview, 'התקדמות', /^בחירת ילד/, 'מאיה');
       await capture('first-practice');
-      await scrollToCenter(preview.page.getByText(/^עד עכשיו היה רק תרגול/));
+      await scrollToText(preview, /^עד עכשיו היה רק תרגול/);
       await capture('no-stations');
       await stallStorage(preview);
       await tapInOrder(preview, /^בחירת ילד/, 'אורי');

@@ -1,5 +1,5 @@
 import type { PreviewPage } from '../../../test/e2e/support/previewPage';
-import { fillField, openAdultScreen, scrollToCenter, tapInOrder } from '../actions';
+import { fillField, openAdultScreen, scrollToCenter, scrollToText, tapInOrder } from '../actions';
 import { failMediaDevices, fillStorage, muteMicrophone, stallStorage } from '../faults';
 import type { Scenario } from '../scenario';
 
@@ -14,10 +14,6 @@ async function recordWord(preview: PreviewPage): Promise<void> {
   await tapInOrder(preview, RECORD_WORD);
   await preview.page.getByText(/^2 מתוך/).waitFor();
   await tapInOrder(preview, /^סיום ההקלטה/);
-}
-
-function scrollToText({ page }: PreviewPage, text: RegExp): Promise<void> {
-  return scrollToCenter(page.getByText(text).first());
 }
 
 export const WORD_FAULT_SCENARIOS: Scenario[] = [
