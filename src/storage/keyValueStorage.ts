@@ -1,4 +1,4 @@
-/** A string store in which each write is atomic. A failed write rejects with `StorageWriteError`. */
+/** A string store. A failed write changes nothing, and rejects with `StorageWriteError`. */
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   /** Returns the value of each of `keys`, in order, from one request. */
