@@ -130,6 +130,18 @@ describe('the rhyme tag', () => {
     ]);
   });
 
+  test('stays when the word is retyped through a built-in word', async () => {
+    const services = await openEditor();
+    await fillWord('דֻּבּוֹן');
+    await pressControl('קבוצה חדשה');
+    await enterText('שם הקבוצה', 'ון');
+
+    for (const text of ['דוב', 'דובו', 'דֻּבּוֹן']) await enterText('המילה', text);
+    await pressControl('שמירה');
+
+    expect(await getStoredItems(services)).toMatchObject([{ rhymeGroup: 'ון' }]);
+  });
+
   test('can be created', async () => {
     const services = await openEditor();
 

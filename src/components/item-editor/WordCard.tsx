@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import {
@@ -13,6 +13,7 @@ import {
   getKnownItem,
   listFillableFields,
 } from '@/domain/editor/itemDraft';
+import type { ItemDraft } from '@/domain/schemas/draft';
 import type { Item } from '@/domain/schemas/station';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ItemEditor } from '@/hooks/useItemEditor';
@@ -77,8 +78,17 @@ export function WordCard({ editor }: { editor: ItemEditor }): ReactElement {
   const isErrorShown = wordError !== null && (isSubmitted || wordError !== 'empty');
   const summary = wordError ? null : formatSoundsSummary(analysis.word, draft);
   useAnnouncement(summary);
-  const setWord = (text: string): void =>
-    void updateDraft((current) => changeWord(current, text, context));
+  const lastEditRef = useRef<{ before: ItemDraft; after: ItemDraft } | null>(null);
+
+  /** Consecutive keystrokes are one edit, so a partial text that is a built-in word has no effect. */
+  function setWord(text: string): void {
+    void updateDraft((current) => {
+      const before = lastEditRef.current?.after === current ? lastEditRef.current.before : current;
+      const after = changeWord(before, text, context);
+      lastEditRef.current = { before, after };
+      return after;
+    });
+  }
 
   return (
     <Card>
