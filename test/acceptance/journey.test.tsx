@@ -171,6 +171,7 @@ test('staying in the leave dialog continues the same round', async () => {
   await pressControl('חזרה למפה');
 
   await pressControl('ממשיכים');
+  await advanceTime(1000);
   await giveAnswer(services, round.correct);
 
   expect(getPlayedClips(services.audio.effects)).toEqual(['effects/chime']);

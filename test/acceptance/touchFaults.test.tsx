@@ -9,6 +9,7 @@ import {
   getPosition,
   giveAnswer,
   JUNGLE,
+  openPlayer,
   requireRound,
   startExercise,
 } from '../support/playRounds';
@@ -49,6 +50,30 @@ test('two fingers on two wrong answers cost one try', async () => {
   await giveAnswer(services, round.correct);
 
   expect(await services.repository.getAttempts('child-1')).toMatchObject([{ tries: 2 }]);
+});
+
+test('a second tap on Go that lands on a wrong answer costs no try', async () => {
+  const services = await createServicesAt();
+  await openPlayer(services);
+  await advanceTime(250);
+
+  fireEvent.press(getOption('1'));
+  await giveAnswer(services, (await requireRound(services)).correct);
+
+  expect(await services.repository.getAttempts('child-1')).toMatchObject([{ tries: 1 }]);
+});
+
+test('a second tap on Continue that lands on a wrong answer costs no try', async () => {
+  const { services, round } = await startExercise('wordCount');
+  await pressControl('חזרה למפה');
+  await pressControl('ממשיכים');
+  await advanceTime(250);
+
+  await giveAnswer(services, round.wrong);
+  await advanceTime(1000);
+  await giveAnswer(services, round.correct);
+
+  expect(await services.repository.getAttempts('child-1')).toMatchObject([{ tries: 1 }]);
 });
 
 test('a card held across a round change does not score in the next round', async () => {

@@ -4,10 +4,13 @@ import type { Move } from '@/domain/rounds/round';
 const SIMULTANEOUS_MOVE_MS = 300;
 /** The same move this soon after its last occurrence is a repeated tap. */
 const REPEATED_MOVE_MS = 800;
+/** A move this soon after the board appears is a repeated tap on the button that covered it. */
+const EARLY_MOVE_MS = 500;
 
 export interface MoveGuard {
   /** Returns whether `move` is a new decision rather than a repeated or simultaneous touch. */
   acceptMove(move: Move): boolean;
+  blockEarlyMoves(): void;
   reset(): void;
 }
 
@@ -31,6 +34,8 @@ export function createMoveGuard(): MoveGuard {
       if (isAccepted) blockKey(ANY_MOVE_KEY, SIMULTANEOUS_MOVE_MS);
       return isAccepted;
     },
+
+    blockEarlyMoves: () => blockKey(ANY_MOVE_KEY, EARLY_MOVE_MS),
 
     reset() {
       timerByKey.forEach(clearTimeout);

@@ -55,6 +55,7 @@ export function createPlayStore(services: Services, stores: Dependencies): PlayS
     if (!exercise || exercise.rounds.length === 0) return false;
     store.setState({ sceneId: source.sceneId });
     flow = createPlayFlow(session, { ...stores, play: store }, services.random);
+    moveGuard.blockEarlyMoves();
     flow.startExercise(exercise);
     return true;
   }
@@ -108,6 +109,7 @@ export function createPlayStore(services: Services, stores: Dependencies): PlayS
     },
 
     resumePlay() {
+      moveGuard.blockEarlyMoves();
       set({ isPaused: false });
       void flow?.runPhase();
     },
