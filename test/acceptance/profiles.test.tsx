@@ -205,6 +205,15 @@ describe('deleting a child', () => {
     expect(await repository.getProfiles()).toEqual([NOA, MAYA]);
   });
 
+  test('cannot be cancelled while the deletion runs', async () => {
+    const { repository } = await openNoaEditor();
+    jest.spyOn(repository, 'deleteProfile').mockReturnValue(new Promise(() => {}));
+
+    await deleteOpenProfile();
+
+    expect(screen.getByLabelText('ביטול')).toBeDisabled();
+  });
+
   test('shows the empty state after the last child', async () => {
     await openNoaEditor([NOA]);
 

@@ -17,6 +17,7 @@ interface Props {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
+  /** The confirmed action is running, and can no longer be cancelled. */
   isBusy?: boolean;
   errorMessage?: string | null;
   onConfirm(): void;
@@ -29,7 +30,7 @@ export function ConfirmDialog(props: Props): ReactElement {
     props;
   const isLargeText = useLargeText();
   return (
-    <DialogFrame onDismiss={onCancel}>
+    <DialogFrame onDismiss={() => !isBusy && onCancel()}>
       <View
         role="alertdialog"
         aria-label={title}
@@ -45,6 +46,7 @@ export function ConfirmDialog(props: Props): ReactElement {
           <Button
             variant="secondary"
             label={cancelLabel ?? COMMON_STRINGS.cancel}
+            isDisabled={isBusy}
             onPress={onCancel}
           />
         </View>
