@@ -1,5 +1,7 @@
 import { ArchiveError } from './archiveError';
 import { sortByTime, type ChildHistory } from './childHistory';
+import { findTileOwner, findUnusedTile } from '../profileTiles';
+import type { ChildProfile } from '../schemas/profile';
 import { MAX_ITEM_COUNT, type CustomStation } from '../schemas/station';
 
 /** Returns the `imported` values whose id is not among the `local` ones. */
@@ -39,4 +41,17 @@ export function mergeHistories(local: ChildHistory, imported: ChildHistory): Chi
     demonstratedTypes: [...new Set([...local.demonstratedTypes, ...imported.demonstratedTypes])],
     attempts: sortByTime(attempts, (attempt) => attempt.at),
   };
+}
+
+/**
+ * Returns the `imported` profiles that are new. One whose tile belongs to a `local` child gets an
+ * unused tile, since a child who cannot read finds the profile by it.
+ */
+export function getNewProfiles(local: ChildProfile[], imported: ChildProfile[]): ChildProfile[] {
+  const profiles = getNewValues(local, imported);
+  for (const [index, profile] of profiles.entries()) {
+    if (!findTileOwner(local, profile)) continue;
+    profiles[index] = { ...profile, ...findUnusedTile([...local, ...profiles]) };
+  }
+  return profiles;
 }

@@ -77,6 +77,14 @@ describe('restoring a backup', () => {
     expect(await target.repository.getSettings()).toEqual(DEFAULT_SETTINGS);
   });
 
+  test("a new child whose tile is a local child's gets an unused tile", async () => {
+    await target.repository.saveProfile(buildProfile({ id: 'local' }));
+    await copyBackup();
+    const profiles = await target.repository.getProfiles();
+    const tiles = profiles.map(({ avatarId, colorId }) => `${avatarId}:${colorId}`);
+    expect(new Set(tiles).size).toBe((await source.repository.getProfiles()).length + 1);
+  });
+
   test('a station keeps its local items and gains the others', async () => {
     const localItem = buildRecordedItem('family-1', { word: 'אמא' });
     await addStation(target, { ...buildRecordedStation(), items: [localItem] });
