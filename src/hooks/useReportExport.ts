@@ -28,7 +28,7 @@ interface ReportExport {
   exportFile(request: ExportRequest): Promise<void>;
 }
 
-export function useReportExport(onShareSheetOpened: () => void): ReportExport {
+export function useReportExport(): ReportExport {
   const { documents, repository, getNow } = useServices();
   const { records, stations } = useStores();
   const { isRunning, errorMessage, runAction } = useAsyncAction(formatExportError);
@@ -65,8 +65,7 @@ export function useReportExport(onShareSheetOpened: () => void): ReportExport {
           ? writePdf(request.report)
           : writeCsv(request.profiles, request.subject));
         const outcome = await documents.shareFile(uri, MIME_TYPES[request.format]);
-        if (outcome === 'opened') onShareSheetOpened();
-        else setUnavailable(true);
+        setUnavailable(outcome !== 'opened');
       }),
   };
 }

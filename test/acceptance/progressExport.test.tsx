@@ -63,6 +63,13 @@ test.each([
   },
 );
 
+test('the dialog stays open after sharing', async () => {
+  await openExport();
+  await pressControl(PDF_OPTION);
+
+  expect(screen.getByLabelText(CSV_OPTION)).toBeOnTheScreen();
+});
+
 test('unavailable sharing is reported', async () => {
   const { documents } = await openExport();
   documents.isSharingAvailable = false;

@@ -44,8 +44,12 @@ export function ExportButton(props: Props): ReactElement | null {
   return isOpen ? <ExportDialog {...props} onClose={() => setOpen(false)} /> : null;
 }
 
+/**
+ * Stays open after sharing. iOS can report completion while the share sheet is still presented,
+ * and closing a Modal then dismisses the sheet and leaves an empty Modal that takes every touch.
+ */
 function ExportDialog({ title, options, onClose }: Props & { onClose(): void }): ReactElement {
-  const { runningFormat, errorMessage, exportFile } = useReportExport(onClose);
+  const { runningFormat, errorMessage, exportFile } = useReportExport();
   const spinner = <ActivityIndicator color={COLORS.primary} aria-label={COMMON_STRINGS.loading} />;
   return (
     <OptionsDialog title={title} onClose={onClose}>
