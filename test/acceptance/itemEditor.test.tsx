@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, StyleSheet } from 'react-native';
 
 import { buildItems, buildTranscribedItem } from '@test/builders/items';
 import { getPlayedClips } from '@test/support/playedClips';
@@ -152,6 +153,16 @@ describe('the rhyme tag', () => {
 
     expect(await getStoredItems(services)).toMatchObject([{ rhymeGroup: 'ום' }]);
   });
+});
+
+test('the confirmation of a save shows above the keyboard', async () => {
+  await openEditor();
+  await fillWord('שָׁלוֹם');
+  await pressControl('שמירה ועוד מילה');
+
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
+
+  expect(StyleSheet.flatten(screen.getByTestId('toast').props.style).bottom).toBeGreaterThan(300);
 });
 
 test('saving and adding another keeps the first word and empties the form', async () => {

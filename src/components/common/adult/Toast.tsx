@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useStoreValue } from '@/hooks/useStores';
 import { COLORS } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
@@ -19,6 +20,7 @@ export function Toast(): ReactElement | null {
   const hideToast = useStoreValue('toast', (state) => state.hideToast);
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
+  const keyboardHeight = useKeyboardHeight();
   useAnnouncement(message);
 
   useEffect(() => {
@@ -31,10 +33,9 @@ export function Toast(): ReactElement | null {
   }, [message, hideToast]);
 
   if (message === null) return null;
+  const bottom = keyboardHeight + insets.bottom + BOTTOM_OFFSET * Math.max(1, fontScale);
   return (
-    <View
-      style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET * Math.max(1, fontScale) }]}
-    >
+    <View testID="toast" style={[styles.container, { bottom }]}>
       <View style={styles.toast}>
         <AppText color={COLORS.white}>{message}</AppText>
       </View>
