@@ -47,8 +47,12 @@ export function usePracticeStart(childId: string): (plan: PracticePlan) => Promi
       listConsonants(stations.getState().customStations, plan).includes(plan.consonant);
     const practicePlan = isPlayable ? plan : { ...plan, consonant: null };
     navigation.reset({
-      index: 1,
-      routes: [{ name: 'ProfilePicker' }, { name: 'Player', params: { practicePlan } }],
+      index: 2,
+      routes: [
+        { name: 'ProfilePicker' },
+        { name: 'RailMap' },
+        { name: 'Player', params: { practicePlan } },
+      ],
     });
   };
 }

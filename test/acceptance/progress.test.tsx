@@ -150,6 +150,15 @@ describe('focused practice', () => {
     expect(screen.getByTestId('board-blend-choice')).toBeOnTheScreen();
   });
 
+  test('leaving opens the map', async () => {
+    await openAdultScreen('תרגול ממוקד', await createHistory([]));
+    await pressControl('התחלה ומסירת המכשיר');
+    await pressControl('חזרה למפה');
+    await pressControl('כן, למפה');
+
+    expect(screen.getByLabelText('לתחנות הבאות')).toBeOnTheScreen();
+  });
+
   test('the rounds target the chosen sound, count for the chosen child and give no stars', async () => {
     const services = await createHistory([]);
     await services.repository.updateChildRecord(ITAI.id, { demonstratedType: 'closing' });
