@@ -6,6 +6,7 @@ import {
   clearPlayedClips,
   getCardGesture,
   getOption,
+  getOptions,
   getPosition,
   giveAnswer,
   JUNGLE,
@@ -61,6 +62,17 @@ test('a second tap on Go that lands on a wrong answer costs no try', async () =>
   await giveAnswer(services, (await requireRound(services)).correct);
 
   expect(await services.repository.getAttempts('child-1')).toMatchObject([{ tries: 1 }]);
+});
+
+test('a second tap on Go that lands on a basket does not interrupt the instruction', async () => {
+  const services = await createServicesAt({ exerciseType: 'opening' });
+  await openPlayer(services);
+  clearPlayedClips(services);
+
+  fireEvent.press(getOptions()[0]);
+  await advanceTime(20);
+
+  expect(getPlayedClips(services.audio.voice)).toEqual([]);
 });
 
 test('a second tap on Continue that lands on a wrong answer costs no try', async () => {

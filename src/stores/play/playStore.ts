@@ -55,7 +55,7 @@ export function createPlayStore(services: Services, stores: Dependencies): PlayS
     if (!exercise || exercise.rounds.length === 0) return false;
     store.setState({ sceneId: source.sceneId });
     flow = createPlayFlow(session, { ...stores, play: store }, services.random);
-    moveGuard.blockEarlyMoves();
+    moveGuard.blockEarlyTouches();
     flow.startExercise(exercise);
     return true;
   }
@@ -95,7 +95,7 @@ export function createPlayStore(services: Services, stores: Dependencies): PlayS
 
     speakOption(cue) {
       const turn = getOpenTurn();
-      if (turn) void flow?.speakThenAwaitMove(turn, [cue]);
+      if (turn && !moveGuard.isEarlyTouch()) void flow?.speakThenAwaitMove(turn, [cue]);
     },
 
     skipExample() {
@@ -109,7 +109,7 @@ export function createPlayStore(services: Services, stores: Dependencies): PlayS
     },
 
     resumePlay() {
-      moveGuard.blockEarlyMoves();
+      moveGuard.blockEarlyTouches();
       set({ isPaused: false });
       void flow?.runPhase();
     },
