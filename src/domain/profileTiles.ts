@@ -9,11 +9,15 @@ const ALL_TILES: ProfileTile[] = Array.from(
   (_, index) => ({ avatarId: index % AVATAR_COUNT, colorId: index % PROFILE_COLOR_COUNT }),
 );
 
+export function isSameTile(first: ProfileTile, second: ProfileTile): boolean {
+  return first.avatarId === second.avatarId && first.colorId === second.colorId;
+}
+
 export function findTileOwner(
   profiles: ChildProfile[],
-  { avatarId, colorId }: ProfileTile,
+  tile: ProfileTile,
 ): ChildProfile | undefined {
-  return profiles.find((profile) => profile.avatarId === avatarId && profile.colorId === colorId);
+  return profiles.find((profile) => isSameTile(profile, tile));
 }
 
 /** Returns the unused tile with the rarest avatar, then the rarest colour, if any is unused. */

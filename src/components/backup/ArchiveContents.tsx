@@ -5,6 +5,7 @@ import { getStationIconUri } from '@/data/stationArt';
 import {
   BACKUP_STRINGS,
   formatChildCount,
+  formatChildPreview,
   formatCreationTime,
   formatStationPreview,
   IMPORT_STRINGS,
@@ -63,12 +64,12 @@ export function ArchiveContents({ preview }: { preview: ArchivePreview }): React
       <Banner kind="info" message={IMPORT_STRINGS[kind].mergeNote} />
       {children.length > 0 && (
         <RowCard title={formatChildCount(children.length)}>
-          {children.map(({ profile, isNew }) => (
+          {children.map((child) => (
             <Row
-              key={profile.id}
-              title={profile.name}
-              description={isNew ? BACKUP_STRINGS.newChild : BACKUP_STRINGS.existingChild}
-              leading={<Avatar profile={profile} size={PICTURE_SIZE} />}
+              key={child.profile.id}
+              title={child.profile.name}
+              description={formatChildPreview(child)}
+              leading={<Avatar profile={child.profile} size={PICTURE_SIZE} />}
             />
           ))}
         </RowCard>

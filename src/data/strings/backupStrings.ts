@@ -9,7 +9,7 @@ import {
   MAX_ENTRY_BYTES,
   MAX_ENTRY_COUNT,
 } from '@/domain/backup/archiveLimits';
-import type { StationPreview } from '@/domain/backup/archivePreview';
+import type { ChildPreview, StationPreview } from '@/domain/backup/archivePreview';
 import type { StoredValueName } from '@/domain/backup/storedValueName';
 import { MAX_ITEM_COUNT } from '@/domain/schemas/station';
 import { isStorageFullError } from '@/domain/storageWriteError';
@@ -41,8 +41,6 @@ export const BACKUP_STRINGS = {
   refusedTitle: 'הקובץ לא נוסף',
   nothingChanged: 'הנתונים במכשיר לא השתנו.',
   words: 'המילים בתחנה',
-  newChild: 'פרופיל חדש',
-  existingChild: 'כבר במכשיר, התרגול יאוחד',
   importing: 'מוסיפים את הנתונים…',
   done: 'סיום',
 
@@ -142,6 +140,11 @@ export function formatBackupFileName(date: Date): string {
 
 export function formatStationFileName(title: string): string {
   return `תחנה - ${title}.zip`;
+}
+
+export function formatChildPreview({ isNew, isTileChanged }: ChildPreview): string {
+  if (!isNew) return 'כבר במכשיר, התרגול יאוחד';
+  return isTileChanged ? 'פרופיל חדש. הדמות והצבע שלו תפוסים כאן, ולכן יוחלפו.' : 'פרופיל חדש';
 }
 
 export function formatChildCount(childCount: number): string {

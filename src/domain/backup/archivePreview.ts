@@ -1,11 +1,14 @@
 import type { Manifest } from './archiveFormat';
-import { getNewValues, mergeStations } from './merge';
+import { getNewProfiles, getNewValues, mergeStations } from './merge';
+import { isSameTile } from '../profileTiles';
 import type { ChildProfile } from '../schemas/profile';
 import type { CustomStation, Station } from '../schemas/station';
 
-interface ChildPreview {
+export interface ChildPreview {
+  /** A new child has the tile that the import assigns. */
   profile: ChildProfile;
   isNew: boolean;
+  isTileChanged: boolean;
 }
 
 export interface StationPreview {
@@ -28,6 +31,16 @@ interface LocalData {
   stations: CustomStation[];
 }
 
+function previewChild(imported: ChildProfile, newProfiles: ChildProfile[]): ChildPreview {
+  const newProfile = newProfiles.find(({ id }) => id === imported.id);
+  const profile = newProfile ?? imported;
+  return {
+    profile,
+    isNew: newProfile !== undefined,
+    isTileChanged: !isSameTile(profile, imported),
+  };
+}
+
 function previewStation(imported: CustomStation, localStations: CustomStation[]): StationPreview {
   const local = localStations.find(({ station }) => station.id === imported.station.id) ?? null;
   return {
@@ -44,14 +57,11 @@ export function buildArchivePreview(
   stations: CustomStation[],
   local: LocalData,
 ): ArchivePreview {
-  const newProfiles = getNewValues(local.profiles, manifest.profiles);
+  const newProfiles = getNewProfiles(local.profiles, manifest.profiles);
   return {
     kind: manifest.kind,
     createdAt: manifest.createdAt,
-    children: manifest.profiles.map((profile) => ({
-      profile,
-      isNew: newProfiles.includes(profile),
-    })),
+    children: manifest.profiles.map((profile) => previewChild(profile, newProfiles)),
     stations: stations.map((station) => previewStation(station, local.stations)),
   };
 }

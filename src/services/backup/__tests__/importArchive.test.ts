@@ -132,6 +132,15 @@ describe('restoring a backup', () => {
     });
   });
 
+  test('the preview shows the tile that a new child gets in place of a taken one', async () => {
+    await target.repository.saveProfile(buildProfile({ id: 'local' }));
+    const archive = await openArchive(createFakeInputFile(await exportBackupBytes(source)));
+    const [child] = (await previewArchive(target, archive)).children;
+    await copyBackup();
+    const profile = (await target.repository.getProfiles()).find(({ id }) => id === 'child-1');
+    expect(child).toEqual({ profile, isNew: true, isTileChanged: true });
+  });
+
   test('progress rises to 1', async () => {
     const fractions: number[] = [];
     const archive = await openArchive(createFakeInputFile(await exportBackupBytes(source)));
