@@ -34,7 +34,7 @@ export function ScrollButtons({
 
   return (
     <View style={[styles.row, { bottom, paddingHorizontal: SPACING.md * scale }]}>
-      <Animated.View style={previousStyle}>
+      <Animated.View needsOffscreenAlphaCompositing style={previousStyle}>
         <RoundButton
           icon="arrow-forward"
           size={buttonSize}
@@ -42,7 +42,7 @@ export function ScrollButtons({
           onPress={() => scrollByStations(-1)}
         />
       </Animated.View>
-      <Animated.View style={nextStyle}>
+      <Animated.View needsOffscreenAlphaCompositing style={nextStyle}>
         <RoundButton
           icon="arrow-back"
           size={buttonSize}

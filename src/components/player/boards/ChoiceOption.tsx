@@ -43,7 +43,10 @@ export function ChoiceOption({
 
   return (
     // The glowing option lies lowest, so that its halo does not tint its neighbours.
-    <View style={[getBoxStyle(box), { opacity: isDimmed ? 0.35 : 1, zIndex: isGlowing ? 0 : 1 }]}>
+    <View
+      needsOffscreenAlphaCompositing={isDimmed}
+      style={[getBoxStyle(box), { opacity: isDimmed ? 0.35 : 1, zIndex: isGlowing ? 0 : 1 }]}
+    >
       <Motion animation={POP_IN}>
         <Animated.View style={shakeStyle}>
           {isGlowing && <Glow />}

@@ -15,6 +15,11 @@ import type { Box, Point } from '../../common/placement';
 
 const SPRING = { damping: 16, stiffness: 190, mass: 1 };
 const LIFT_SCALE = 1.08;
+/**
+ * A card rises above the others only once it has moved this far. On iOS a new order cancels the
+ * drag of another card, so a resting second finger must not change it.
+ */
+const RAISE_DISTANCE = 10;
 
 /** Where the game, rather than the child, moves a card. */
 export interface CardPose extends Point {
@@ -54,7 +59,7 @@ export function useCardMotion(box: Box, pose: CardPose | null): CardMotion {
 
   const cardStyle = useAnimatedStyle<ViewStyle>(() => ({
     opacity: opacity.get(),
-    zIndex: scale.get() === 1 && offsetX.get() === 0 && offsetY.get() === 0 ? 1 : 2,
+    zIndex: Math.hypot(offsetX.get(), offsetY.get()) > RAISE_DISTANCE ? 2 : 1,
     transform: [
       { translateX: x + offsetX.get() },
       { translateY: offsetY.get() },
