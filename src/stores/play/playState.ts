@@ -40,6 +40,8 @@ export interface PlayState {
   replayPrompt(): void;
   /** Says a touched picture or basket. */
   speakOption(cue: Cue): void;
+  /** Says a touched card, one frame later. */
+  speakCard(cue: Cue): void;
   skipExample(): void;
   pausePlay(): void;
   resumePlay(): void;

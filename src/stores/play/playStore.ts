@@ -22,6 +22,9 @@ import type { SettingsStore } from '../settingsStore';
 import type { SpeechStore } from '../speechStore';
 import { findStationContent, getAllContents, type StationsStore } from '../stationsStore';
 
+/** One frame, so that a touched card lifts before its clip loads and its highlight renders. */
+const CARD_SPEECH_DELAY_MS = 16;
+
 interface Dependencies {
   settings: SettingsStore;
   notices: NoticesStore;
@@ -96,6 +99,14 @@ export function createPlayStore(services: Services, stores: Dependencies): PlayS
     speakOption(cue) {
       const turn = getOpenTurn();
       if (turn && !moveGuard.isEarlyTouch()) void flow?.speakThenAwaitMove(turn, [cue]);
+    },
+
+    speakCard(cue) {
+      const { phase } = get();
+      setTimeout(() => {
+        // A move since the touch has changed the phase, and its feedback must not be interrupted.
+        if (get().phase === phase) get().speakOption(cue);
+      }, CARD_SPEECH_DELAY_MS);
     },
 
     skipExample() {

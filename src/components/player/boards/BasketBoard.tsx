@@ -36,6 +36,7 @@ export function BasketBoard({
   layout,
   onMove,
   onSpeak,
+  onSpeakCard,
 }: BoardProps<BasketRound>): ReactElement {
   const { item, sound, baskets } = round.payload;
 
@@ -68,7 +69,7 @@ export function BasketBoard({
         pose={getPose(turn, getBox(layout, getBasketId(sound)))}
         isEnabled={isTurnInteractive(turn)}
         isGlowing={false}
-        onTouch={() => onSpeak(createWordCue(item))}
+        onTouch={() => onSpeakCard(createWordCue(item))}
         onDrop={dropInBasket}
       />
     </>

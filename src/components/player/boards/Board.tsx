@@ -22,7 +22,8 @@ export function Board({ turn, area }: { turn: Turn; area: Box }): ReactElement {
   const layout = getBoardLayout(round, area, scale);
   const [fromId, toId] = getAnswerIds(turn);
   const onMove = (move: Move): RoundState | null => play.getState().submitMove(turnId, move);
-  const boardProps = { turn, layout, onMove, onSpeak: play.getState().speakOption };
+  const { speakOption, speakCard } = play.getState();
+  const boardProps = { turn, layout, onMove, onSpeak: speakOption, onSpeakCard: speakCard };
 
   return (
     <View testID={`board-${round.exerciseType}-${round.mode}`} style={styles.board}>

@@ -34,7 +34,7 @@ export function PairsBoard({
   turn,
   layout,
   onMove,
-  onSpeak,
+  onSpeakCard,
 }: BoardProps<PairsRound>): ReactElement {
   const { items } = round.payload;
   const glowingIds: string[] = isAnswerShown(turn) ? getAnswerIds(turn) : [];
@@ -51,7 +51,7 @@ export function PairsBoard({
           pose={getPose(item.id, turn, layout)}
           isEnabled={isTurnInteractive(turn)}
           isGlowing={glowingIds.includes(item.id)}
-          onTouch={() => onSpeak(createWordCue(item))}
+          onTouch={() => onSpeakCard(createWordCue(item))}
           onDrop={(targetId) => onMove({ kind: 'pair', draggedId: item.id, targetId })}
         />
       ))}

@@ -12,6 +12,7 @@ export interface BoardProps<BoardRound extends Round> {
   /** Returns the new state of the round, or null when the move was ignored. */
   onMove(move: Move): RoundState | null;
   onSpeak(cue: Cue): void;
+  onSpeakCard(cue: Cue): void;
 }
 
 /** Returns the ids of the options that form the answer, first the one that is touched first. */
