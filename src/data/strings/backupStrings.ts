@@ -144,7 +144,9 @@ export function formatStationFileName(title: string): string {
 
 export function formatChildPreview({ isNew, isTileChanged }: ChildPreview): string {
   if (!isNew) return 'כבר במכשיר, התרגול יאוחד';
-  return isTileChanged ? 'פרופיל חדש. הדמות והצבע שלו תפוסים כאן, ולכן יוחלפו.' : 'פרופיל חדש';
+  return isTileChanged
+    ? 'פרופיל חדש עם דמות וצבע חדשים, כי הקודמים תפוסים במכשיר הזה'
+    : 'פרופיל חדש';
 }
 
 export function formatChildCount(childCount: number): string {
