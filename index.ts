@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
+import { File } from 'expo-file-system';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
@@ -27,7 +28,7 @@ const services: Services = {
   repository: createRepository(createAsyncStorageAdapter(isDiskFull)),
   audio: createExpoAudioOutput(logger),
   recorder: createExpoRecorder(logger),
-  photos: createExpoPhotos(),
+  photos: createExpoPhotos((uri) => new File(uri).delete(), logger),
   media: createExpoMediaStore(randomUUID),
   documents: createExpoDocuments(randomUUID, logger),
   permissions: createExpoPermissions(),

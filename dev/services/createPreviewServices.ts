@@ -26,7 +26,7 @@ export function createPreviewServices(): Services {
     },
     audio: createBrowserAudioOutput(logger),
     recorder: createBrowserRecorder(),
-    photos: createExpoPhotos(),
+    photos: createExpoPhotos((uri) => URL.revokeObjectURL(uri), logger),
     media,
     documents: createBrowserDocuments(),
     permissions: createBrowserPermissions(),

@@ -5,6 +5,7 @@ import { waitForWrite } from './indexedDbStorage';
 
 const MIME_TYPES: Record<string, string> = {
   jpg: 'image/jpeg',
+  png: 'image/png',
   m4a: 'audio/mp4',
   webm: 'audio/webm',
   ogg: 'audio/ogg',

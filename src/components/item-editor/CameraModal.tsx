@@ -60,6 +60,8 @@ export function CameraModal({ onCapture, onClose }: Props): ReactElement {
               <CameraView
                 ref={cameraRef}
                 facing={facing}
+                // Without it, iOS saves every photo of a table top in portrait orientation.
+                responsiveOrientationWhenOrientationLocked
                 style={styles.camera}
                 onCameraReady={() =>
                   setStatus((current) => (current === 'failed' ? current : 'ready'))

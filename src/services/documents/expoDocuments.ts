@@ -1,6 +1,7 @@
 import { Directory, File, type FileHandle, FileMode, Paths } from 'expo-file-system';
-import { printToFileAsync } from 'expo-print';
+import { printToFileAsync, type FilePrintOptions } from 'expo-print';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { Logger } from '../services';
 import type { Documents, InputFile, OutputFile } from './documents';
@@ -9,8 +10,18 @@ import { createWriteError } from '../system/diskSpace';
 
 const PICKED_FILE_NAME = 'picked';
 const A4_POINTS = { width: 595, height: 842 };
-/** iOS only; Android takes its margins from the document's `@page` rule. */
 const PAGE_MARGIN_POINTS = { top: 36, right: 36, bottom: 36, left: 36 };
+
+function getPrintOptions(html: string): FilePrintOptions {
+  // Android takes its margins from the `@page` rule, and by default follows the system font size.
+  if (Platform.OS === 'android') return { html, ...A4_POINTS, textZoom: 100 };
+  // Older iOS versions ignore the margins of `@page`, and newer ones add them to `margins`.
+  return {
+    html: html.replace('</head>', '<style>@page { margin: 0; }</style></head>'),
+    ...A4_POINTS,
+    margins: PAGE_MARGIN_POINTS,
+  };
+}
 
 function openOutputFile(file: File): OutputFile {
   file.create();
@@ -86,7 +97,7 @@ export function createExpoDocuments(createId: () => string, logger: Logger): Doc
     },
     async createPdf(html, fileName) {
       try {
-        const { uri } = await printToFileAsync({ html, ...A4_POINTS, margins: PAGE_MARGIN_POINTS });
+        const { uri } = await printToFileAsync(getPrintOptions(html));
         const destination = prepareTemporaryFile(fileName);
         await new File(uri).move(destination);
         return destination.uri;

@@ -1,4 +1,4 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type SaveOptions } from 'expo-image-manipulator';
 import {
   getPendingResultAsync,
   type ImagePickerResult,
@@ -6,12 +6,16 @@ import {
 } from 'expo-image-picker';
 
 import type { Photos } from './photos';
+import type { Logger } from '../services';
 
 const MAX_SIDE_PIXELS = 768;
-const JPEG_QUALITY = 0.8;
+const JPEG_OPTIONS: SaveOptions = { format: SaveFormat.JPEG, compress: 0.8 };
+const PNG_OPTIONS: SaveOptions = { format: SaveFormat.PNG };
+/** Android's JPEG encoder turns the transparent pixels of these types black. */
+const TRANSPARENT_MIME_TYPE = /^image\/(png|webp|gif)$/;
 
 /** Re-encodes a small photo too, which converts HEIC and removes location metadata. */
-async function resizePhoto(sourceUri: string): Promise<string> {
+async function saveResizedCopy(sourceUri: string, options: SaveOptions): Promise<string> {
   const context = ImageManipulator.manipulate(sourceUri);
   const nativeObjects: { release(): void }[] = [context];
   try {
@@ -24,19 +28,38 @@ async function resizePhoto(sourceUri: string): Promise<string> {
       image = await context.renderAsync();
       nativeObjects.push(image);
     }
-    const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    const { uri } = await image.saveAsync(options);
     return uri;
   } finally {
     nativeObjects.forEach((nativeObject) => nativeObject.release());
   }
 }
 
-async function resizePickedPhoto(result: ImagePickerResult): Promise<string | null> {
-  const asset = result.assets?.[0];
-  return asset ? resizePhoto(asset.uri) : null;
-}
+/** `deleteFile` removes the full-size file that the camera or the picker wrote to the cache. */
+export function createExpoPhotos(deleteFile: (uri: string) => void, logger: Logger): Photos {
+  function deleteSource(sourceUri: string): void {
+    try {
+      deleteFile(sourceUri);
+    } catch (error) {
+      logger.logError(`Could not delete sourceUri="${sourceUri}"`, error);
+    }
+  }
 
-export function createExpoPhotos(): Photos {
+  async function resizePhoto(sourceUri: string, options = JPEG_OPTIONS): Promise<string> {
+    try {
+      return await saveResizedCopy(sourceUri, options);
+    } finally {
+      deleteSource(sourceUri);
+    }
+  }
+
+  async function resizePickedPhoto(result: ImagePickerResult): Promise<string | null> {
+    const asset = result.assets?.[0];
+    if (!asset) return null;
+    const mayBeTransparent = TRANSPARENT_MIME_TYPE.test(asset.mimeType ?? '');
+    return resizePhoto(asset.uri, mayBeTransparent ? PNG_OPTIONS : JPEG_OPTIONS);
+  }
+
   return {
     resizePhoto,
     async pickFromLibrary() {

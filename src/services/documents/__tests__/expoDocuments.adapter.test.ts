@@ -1,5 +1,6 @@
 import { printToFileAsync } from 'expo-print';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { disk, resetDisk } from '@test/fakes/fakeExpoFileSystem';
 import { createFakeLogger } from '@test/fakes/fakeSystem';
@@ -65,17 +66,46 @@ describe('createFile', () => {
   });
 });
 
-test('createPdf prints A4 pages and gives the file its name', async () => {
-  disk.files.set(PRINTED_URI, BYTES);
-  jest.mocked(printToFileAsync).mockResolvedValue({ uri: PRINTED_URI, numberOfPages: 1 });
+describe('createPdf', () => {
+  const HTML = '<head><style>@page { margin: 12mm; }</style></head>';
 
-  const uri = await documents.createPdf('<p>דוח</p>', 'דוח נועה.pdf');
+  beforeEach(() => {
+    disk.files.set(PRINTED_URI, BYTES);
+    jest.mocked(printToFileAsync).mockResolvedValue({ uri: PRINTED_URI, numberOfPages: 1 });
+  });
 
-  expect(printToFileAsync).toHaveBeenCalledWith(
-    expect.objectContaining({ html: '<p>דוח</p>', width: 595, height: 842 }),
-  );
-  expect(uri).toBe('file:///cache/documents/id-1/דוח נועה.pdf');
-  expect([...disk.files.keys()]).toEqual([uri]);
+  afterEach(() => jest.restoreAllMocks());
+
+  test('prints A4 pages and gives the file its name', async () => {
+    const uri = await documents.createPdf('<p>דוח</p>', 'דוח נועה.pdf');
+
+    expect(printToFileAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ html: '<p>דוח</p>', width: 595, height: 842 }),
+    );
+    expect(uri).toBe('file:///cache/documents/id-1/דוח נועה.pdf');
+    expect([...disk.files.keys()]).toEqual([uri]);
+  });
+
+  test('overrides the margins of the document on iOS, which has its own', async () => {
+    await documents.createPdf(HTML, 'report.pdf');
+
+    expect(printToFileAsync).toHaveBeenCalledWith(
+      expect.objectContaining({
+        html: expect.stringMatching(/margin: 12mm.*@page \{ margin: 0; \}/),
+        margins: { top: 36, right: 36, bottom: 36, left: 36 },
+      }),
+    );
+  });
+
+  test('ignores the system font size on Android', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+
+    await documents.createPdf(HTML, 'report.pdf');
+
+    expect(printToFileAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ html: HTML, textZoom: 100 }),
+    );
+  });
 });
 
 describe('shareFile', () => {

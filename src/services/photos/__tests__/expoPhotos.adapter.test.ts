@@ -1,6 +1,8 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 
+import { createFakeLogger } from '@test/fakes/fakeSystem';
+
 import { createExpoPhotos } from '../expoPhotos';
 
 const SOURCE_URI = 'file:///cache/original.heic';
@@ -15,14 +17,15 @@ const mockContext = { resize: jest.fn(), renderAsync: async () => mockImage, rel
 
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn(() => mockContext) },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 jest.mock('expo-image-picker', () => ({
   getPendingResultAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
 
-const photos = createExpoPhotos();
+const deleteFile = jest.fn();
+const photos = createExpoPhotos(deleteFile, createFakeLogger());
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -61,6 +64,35 @@ test('returns the resized copy of a picked photo', async () => {
 
   await expect(photos.pickFromLibrary()).resolves.toBe(RESIZED_URI);
   expect(ImageManipulator.manipulate).toHaveBeenCalledWith(SOURCE_URI);
+});
+
+test.each([
+  ['image/png', 'png'],
+  ['image/webp', 'png'],
+  ['image/gif', 'png'],
+  ['image/heic', 'jpeg'],
+  [undefined, 'jpeg'],
+])('saves a picked file of type %s as %s', async (mimeType, format) => {
+  const assets = [{ uri: SOURCE_URI, width: 4032, height: 3024, mimeType }];
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
+
+  await photos.pickFromLibrary();
+
+  expect(mockImage.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format }));
+});
+
+test('deletes the full-size file after resizing it', async () => {
+  await photos.resizePhoto(SOURCE_URI);
+
+  expect(deleteFile.mock.calls).toEqual([[SOURCE_URI]]);
+});
+
+test('returns the resized copy when the full-size file cannot be deleted', async () => {
+  deleteFile.mockImplementationOnce(() => {
+    throw new Error('Permission denied');
+  });
+
+  await expect(photos.resizePhoto(SOURCE_URI)).resolves.toBe(RESIZED_URI);
 });
 
 test('returns null when the picker is cancelled', async () => {
