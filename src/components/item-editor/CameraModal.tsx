@@ -60,7 +60,7 @@ export function CameraModal({ onCapture, onClose }: Props): ReactElement {
               <CameraView
                 ref={cameraRef}
                 facing={facing}
-                // Without it, iOS saves every photo of a table top in portrait orientation.
+                // iOS maps a face-up device to portrait; this uses the last upright orientation.
                 responsiveOrientationWhenOrientationLocked
                 style={styles.camera}
                 onCameraReady={() =>

@@ -86,7 +86,7 @@ describe('createPdf', () => {
     expect([...disk.files.keys()]).toEqual([uri]);
   });
 
-  test('overrides the margins of the document on iOS, which has its own', async () => {
+  test('replaces the @page margins with the margins option on iOS', async () => {
     await documents.createPdf(HTML, 'report.pdf');
 
     expect(printToFileAsync).toHaveBeenCalledWith(
