@@ -19,6 +19,7 @@ import { backupScreens } from './backupScreens';
 import { CHILD_ROUTE_NAMES, childScreens } from './childScreens';
 import { progressScreens } from './progressScreens';
 import { Stack } from './routes';
+import { ScreenCoveredProvider } from './ScreenCoveredProvider';
 import { stationEditorScreens } from './stationEditorScreens';
 
 const THEME: Theme = {
@@ -69,7 +70,11 @@ export function AppNavigator(): ReactElement {
       onReady={applyAudience}
       onStateChange={applyAudience}
     >
-      <Stack.Navigator initialRouteName="ProfilePicker" screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator
+        initialRouteName="ProfilePicker"
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={({ children }) => <ScreenCoveredProvider>{children}</ScreenCoveredProvider>}
+      >
         {childScreens}
         <Stack.Screen
           name="ParentGate"

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useIsScreenCovered } from '@/hooks/useIsScreenCovered';
 import { useStoreValue } from '@/hooks/useStores';
 
 import { Locomotive, LOCOMOTIVE_ASPECT_RATIO, type LocomotiveProps } from './Locomotive';
@@ -7,9 +8,9 @@ import type { Box } from '../placement';
 
 /** A locomotive whose mouth moves while the voice plays. */
 export function SpeakingLocomotive(props: Omit<LocomotiveProps, 'isSpeaking'>): ReactElement {
-  return (
-    <Locomotive {...props} isSpeaking={useStoreValue('speech', (state) => state.isSpeaking)} />
-  );
+  const isCovered = useIsScreenCovered();
+  const isSpeaking = useStoreValue('speech', (state) => state.isSpeaking && !isCovered);
+  return <Locomotive {...props} isSpeaking={isSpeaking} />;
 }
 
 /** Returns the box of a locomotive of `width` that stands on rails whose top is at `railY`. */
