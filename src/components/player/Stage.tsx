@@ -11,7 +11,7 @@ import type { PlayPhase } from '@/stores/play/playState';
 import { COLORS, TONES } from '@/theme/colors';
 
 import { SpokenHighlight } from './boards/SpokenHighlight';
-import { FLICKER, POP_IN } from '../common/animations';
+import { POP_IN } from '../common/animations';
 import { TileButton } from '../common/child/TileButton';
 import { ItemPicture } from '../common/ItemPicture';
 import type { Mood } from '../common/locomotive/Face';
@@ -37,12 +37,10 @@ function SoundWaves({ box }: { box: Box }): ReactElement | null {
   if (!useStoreValue('speech', (state) => state.isSpeaking)) return null;
   return (
     <View style={getBoxStyle(box)}>
-      <Motion animation={FLICKER}>
-        <Svg width={box.width} height={box.height} viewBox="0 0 40 60" fill="none">
-          <Path d={WAVES_PATH} stroke={COLORS.white} strokeWidth={9} strokeLinecap="round" />
-          <Path d={WAVES_PATH} stroke={TONES.blue.fill} strokeWidth={5} strokeLinecap="round" />
-        </Svg>
-      </Motion>
+      <Svg width={box.width} height={box.height} viewBox="0 0 40 60" fill="none">
+        <Path d={WAVES_PATH} stroke={COLORS.white} strokeWidth={9} strokeLinecap="round" />
+        <Path d={WAVES_PATH} stroke={TONES.blue.fill} strokeWidth={5} strokeLinecap="round" />
+      </Svg>
     </View>
   );
 }
@@ -72,7 +70,11 @@ export function Stage({ phase, railY }: { phase: PlayPhase; railY: number }): Re
   return (
     <>
       <View style={getBoxStyle(locomotiveBox)}>
-        <SpeakingLocomotive width={width} mood={getMood(phase)} />
+        <SpeakingLocomotive
+          width={width}
+          mood={getMood(phase)}
+          puffKey={phase.name === 'turn' ? phase.turn.id : undefined}
+        />
       </View>
       {item ? (
         <View key={item.id} style={getBoxStyle(cardBox)}>

@@ -1,31 +1,21 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { css, type CSSAnimationProperties, type SharedValue } from 'react-native-reanimated';
+import type { SharedValue } from 'react-native-reanimated';
 
 import { toAssetUri } from '@/domain/schemas/mediaUri';
 import { useChildLayout } from '@/hooks/useChildLayout';
 import { COLORS } from '@/theme/colors';
 
 import { TiledLayer } from './TiledLayer';
-import { LOOP } from '../animations';
-import { Motion } from '../Motion';
 import { Picture } from '../Picture';
 import { getBoxStyle } from '../placement';
-
-const DRIFT: CSSAnimationProperties = {
-  ...LOOP,
-  animationName: css.keyframes({ '50%': { transform: [{ translateX: 28 }] } }),
-  animationDuration: 16_000,
-};
 
 export function Cloud({ x, y, width }: { x: number; y: number; width: number }): ReactElement {
   const height = width * 0.45;
   return (
     <View style={getBoxStyle({ x, y, width, height })}>
-      <Motion animation={DRIFT}>
-        <Picture uri={toAssetUri('map/cloud')} style={{ width, height }} />
-      </Motion>
+      <Picture uri={toAssetUri('map/cloud')} style={{ width, height }} />
     </View>
   );
 }

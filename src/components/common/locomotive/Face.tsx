@@ -1,11 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
 import { css, type CSSAnimationProperties } from 'react-native-reanimated';
-import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
+import { Circle, Ellipse, G, Path } from 'react-native-svg';
 
-import { getRegionStyle, getRegionViewBox, PAINT, type Region } from './geometry';
+import { PAINT, type Region } from './geometry';
+import { Part } from './Part';
 import { LOOP } from '../animations';
-import { Motion } from '../Motion';
 
 export type Mood = 'calm' | 'happy' | 'encouraging';
 
@@ -18,12 +17,13 @@ const BROW_PATHS: Record<Mood, string> = {
   encouraging: 'M29 82q8-1 14-7M64 75q6 6 14 7',
 };
 
+/** BLINK restarts after each utterance, so its keyframes are early in the cycle. */
 const BLINK: CSSAnimationProperties = {
   ...LOOP,
   animationName: css.keyframes({
-    '94%': { transform: [{ scaleY: 1 }] },
-    '97%': { transform: [{ scaleY: 0.1 }] },
-    to: { transform: [{ scaleY: 1 }] },
+    '10%': { transform: [{ scaleY: 1 }] },
+    '13%': { transform: [{ scaleY: 0.1 }] },
+    '16%': { transform: [{ scaleY: 1 }] },
   }),
   animationDuration: 3800,
 };
@@ -40,26 +40,6 @@ const TALK: CSSAnimationProperties = {
 
 const STROKE = { stroke: PAINT.ink, strokeLinecap: 'round', fill: 'none' } as const;
 
-interface PartProps {
-  region: Region;
-  unit: number;
-  animation?: CSSAnimationProperties | false;
-  children: ReactNode;
-}
-
-function FacePart({ region, unit, animation, children }: PartProps): ReactElement {
-  const side = region.radius * 2 * unit;
-  return (
-    <View style={getRegionStyle(region, unit)}>
-      <Motion animation={animation}>
-        <Svg width={side} height={side} viewBox={getRegionViewBox(region)}>
-          {children}
-        </Svg>
-      </Motion>
-    </View>
-  );
-}
-
 interface Props {
   unit: number;
   mood: Mood;
@@ -69,10 +49,10 @@ interface Props {
 export function Face({ unit, mood, isSpeaking }: Props): ReactElement {
   return (
     <>
-      <FacePart region={EYES} unit={unit}>
+      <Part region={EYES} unit={unit}>
         <Path d={BROW_PATHS[mood]} strokeWidth={3} {...STROKE} />
-      </FacePart>
-      <FacePart region={EYES} unit={unit} animation={mood !== 'happy' && BLINK}>
+      </Part>
+      <Part region={EYES} unit={unit} animation={mood !== 'happy' && !isSpeaking && BLINK}>
         {mood === 'happy' ? (
           <Path d="M27 102q10-15 20 0M60 102q10-15 20 0" strokeWidth={5} {...STROKE} />
         ) : (
@@ -83,8 +63,8 @@ export function Face({ unit, mood, isSpeaking }: Props): ReactElement {
             </G>
           ))
         )}
-      </FacePart>
-      <FacePart region={MOUTH} unit={unit} animation={isSpeaking && TALK}>
+      </Part>
+      <Part region={MOUTH} unit={unit} animation={isSpeaking && TALK}>
         {isSpeaking || mood === 'happy' ? (
           <>
             <Path d="M39 117h30q0 23-15 23t-15-23z" fill={PAINT.ink} />
@@ -93,7 +73,7 @@ export function Face({ unit, mood, isSpeaking }: Props): ReactElement {
         ) : (
           <Path d="M41 119q13 14 26 0" strokeWidth={4.5} {...STROKE} />
         )}
-      </FacePart>
+      </Part>
     </>
   );
 }

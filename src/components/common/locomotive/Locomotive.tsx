@@ -32,16 +32,18 @@ export interface LocomotiveProps {
   /** The locomotive hops when it becomes happy. */
   mood?: Mood;
   isSpeaking?: boolean;
+  /** Each new value plays the steam animation once. When undefined, the animation loops. */
+  puffKey?: number;
   /** The distance ridden to the left, in points. It turns the wheels. */
   distance?: SharedValue<number>;
 }
 
 export function Locomotive(props: LocomotiveProps): ReactElement {
-  const { width, mood = 'calm', isSpeaking = false, distance } = props;
+  const { width, mood = 'calm', isSpeaking = false, puffKey, distance } = props;
   const unit = width / DRAWING.width;
   return (
     <View aria-hidden style={[styles.container, { width }]}>
-      <Steam unit={unit} />
+      <Steam key={puffKey} unit={unit} isLooping={puffKey === undefined} />
       <Motion animation={mood === 'happy' && HOP}>
         <Body unit={unit} />
         <Face unit={unit} mood={mood} isSpeaking={isSpeaking} />

@@ -1,47 +1,35 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { CSSAnimationProperties } from 'react-native-reanimated';
+import { css, type CSSAnimationProperties } from 'react-native-reanimated';
+import { Circle } from 'react-native-svg';
 
-import { RADIUS } from '@/theme/metrics';
+import { PAINT, type Region } from './geometry';
+import { Part } from './Part';
 
-import { getRegionStyle, PAINT, type Region } from './geometry';
-import { Motion } from '../Motion';
+/** Centred on the chimney's opening, from which the plume grows. */
+const PLUME: Region = { cx: 76, cy: 14, radius: 84 };
 
-const CHIMNEY_TOP: Region = { cx: 80, cy: 0, radius: 13 };
-const PUFF_DURATION_MS = 2700;
-const PUFF_PHASES = [0, 1 / 3, 2 / 3];
+/** Offsets 0% and 100% are omitted, so the animation starts and ends at the static drawing. */
+const PUFF: CSSAnimationProperties = {
+  animationName: css.keyframes({
+    '45%': { opacity: 1 },
+    '65%': { opacity: 0, transform: [{ scale: 1.25 }] },
+    '66%': { opacity: 0, transform: [{ scale: 0.25 }] },
+    '74%': { opacity: 1, transform: [{ scale: 0.55 }] },
+  }),
+  animationDuration: 2000,
+  animationTimingFunction: 'linear',
+};
 
-function createPuffAnimation(unit: number, phase: number): CSSAnimationProperties {
-  return {
-    animationName: {
-      from: {
-        opacity: 0,
-        transform: [{ translateX: -4 * unit }, { translateY: 14 * unit }, { scale: 0.4 }],
-      },
-      '25%': { opacity: 0.95 },
-      '70%': { opacity: 0.85 },
-      to: {
-        opacity: 0,
-        transform: [{ translateX: 66 * unit }, { translateY: -44 * unit }, { scale: 1.5 }],
-      },
-    },
-    animationDuration: PUFF_DURATION_MS,
-    animationDelay: -phase * PUFF_DURATION_MS,
-    animationIterationCount: 'infinite',
-    animationTimingFunction: 'linear',
-  };
-}
+const PUFF_LOOP: CSSAnimationProperties = { ...PUFF, animationIterationCount: 'infinite' };
 
-export function Steam({ unit }: { unit: number }): ReactElement {
+/** The plume is one animated view, because each running animation delays a touch's response. */
+export function Steam({ unit, isLooping }: { unit: number; isLooping: boolean }): ReactElement {
   return (
-    <View style={getRegionStyle(CHIMNEY_TOP, unit)}>
-      {PUFF_PHASES.map((phase) => (
-        <Motion key={phase} animation={createPuffAnimation(unit, phase)} style={styles.puff} />
-      ))}
-    </View>
+    <Part region={PLUME} unit={unit} animation={isLooping ? PUFF_LOOP : PUFF}>
+      <Circle cx={84} cy={-2} r={10} fill={PAINT.white} />
+      <Circle cx={104} cy={-20} r={15} fill={PAINT.white} />
+      <Circle cx={120} cy={-16} r={11} fill={PAINT.white} />
+      <Circle cx={146} cy={-34} r={9} fill={PAINT.white} opacity={0.7} />
+    </Part>
   );
 }
-
-const styles = StyleSheet.create({
-  puff: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.pill, backgroundColor: PAINT.white },
-});
