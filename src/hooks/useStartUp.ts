@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 
 import { NewerFormatError } from '@/domain/newerFormatError';
 import { startStores } from '@/stores/createStores';
@@ -13,7 +13,8 @@ export function useStartUp(): { status: StartUpStatus; retryStartUp(): void } {
   const stores = useStores();
   const [status, setStatus] = useState<StartUpStatus>('loading');
 
-  useEffect(() => {
+  // A layout effect starts the reads before the first frame; a passive one would wait for it.
+  useLayoutEffect(() => {
     if (status !== 'loading') return;
     startStores(services, stores, () => setStatus('ready')).catch((error: unknown) => {
       services.logger.logError('Could not load the stored data', error);

@@ -24,7 +24,7 @@ export function ProfilePickerScreen(): ReactElement {
   const layout = useChildLayout();
   const { height, insets, scale } = layout;
   const isEmpty = profiles.length === 0;
-  // The rows in view come first; the scenery and the other rows follow in a background render.
+  // The rows in view come first; the header and the other rows follow in a background render.
   const isComplete = useDeferredValue(true, false);
   useScreenSpeech([createPromptCue(isEmpty ? 'picker_empty' : 'picker_choose')]);
 
@@ -80,7 +80,7 @@ export function ProfilePickerScreen(): ReactElement {
           </View>
         ))}
       </ScrollView>
-      {!isEmpty && (
+      {isComplete && !isEmpty && (
         <TopBar>
           <View />
           <GearButton />

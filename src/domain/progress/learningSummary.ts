@@ -29,29 +29,33 @@ const soundOutcomeSchema = consonantSchema.nullable();
 export type SoundOutcome = z.infer<typeof soundOutcomeSchema>;
 
 /** The history of one exercise type over all stations and focused practice. Lists are oldest first. */
-const skillHistorySchema = z.object({
-  /** Whether each of the last `RECENT_ROUND_COUNT` rounds was correct on the first try. */
-  recentOutcomes: z.array(z.boolean()),
-  /** The level of the last round. */
-  level: levelSchema,
-  /** The number of trailing `recentOutcomes` that were played at `level`. */
-  levelRoundCount: countSchema,
-  /** The last `WEEK_COUNT` weeks that have a round. */
-  weeks: z.array(weekTallySchema),
-  /** The last `SOUND_ROUND_COUNT` outcomes per target consonant. Opening and closing only. */
-  sounds: z.record(consonantSchema, z.array(soundOutcomeSchema)),
-  /** The last `MISSED_TARGET_COUNT` targets that were missed and not answered correctly since. */
-  missedTargetIds: z.array(idSchema),
-  /** Epoch milliseconds. */
-  lastPlayedTime: z.int(),
-});
+const skillHistorySchema = z.lazy(() =>
+  z.object({
+    /** Whether each of the last `RECENT_ROUND_COUNT` rounds was correct on the first try. */
+    recentOutcomes: z.array(z.boolean()),
+    /** The level of the last round. */
+    level: levelSchema,
+    /** The number of trailing `recentOutcomes` that were played at `level`. */
+    levelRoundCount: countSchema,
+    /** The last `WEEK_COUNT` weeks that have a round. */
+    weeks: z.array(weekTallySchema),
+    /** The last `SOUND_ROUND_COUNT` outcomes per target consonant. Opening and closing only. */
+    sounds: z.record(consonantSchema, z.array(soundOutcomeSchema)),
+    /** The last `MISSED_TARGET_COUNT` targets that were missed and not answered correctly since. */
+    missedTargetIds: z.array(idSchema),
+    /** Epoch milliseconds. */
+    lastPlayedTime: z.int(),
+  }),
+);
 type SkillHistory = z.infer<typeof skillHistorySchema>;
 
 /** A fold of a child's attempts whose size does not grow with their number. */
-export const learningSummarySchema = z.object({
-  stations: z.record(idSchema, z.partialRecord(exerciseTypeSchema, stationTallySchema)),
-  skills: z.partialRecord(exerciseTypeSchema, skillHistorySchema),
-});
+export const learningSummarySchema = z.lazy(() =>
+  z.object({
+    stations: z.record(idSchema, z.partialRecord(exerciseTypeSchema, stationTallySchema)),
+    skills: z.partialRecord(exerciseTypeSchema, skillHistorySchema),
+  }),
+);
 export type LearningSummary = z.infer<typeof learningSummarySchema>;
 
 export const EMPTY_SUMMARY: LearningSummary = { stations: {}, skills: {} };

@@ -24,13 +24,14 @@ export function Tile(props: TileProps): ReactElement {
     isPressed,
     children,
   } = props;
+  const shape = { height: height - EDGE_HEIGHT, borderRadius: radius };
   return (
-    <View style={{ width, height }}>
-      <View style={[styles.edge, { borderRadius: radius, backgroundColor: tone.edge }]} />
+    <View style={[styles.edge, shape, { width, backgroundColor: tone.edge }]}>
       <View
         style={[
           styles.face,
-          { height: height - EDGE_HEIGHT, borderRadius: radius, backgroundColor: tone.fill },
+          shape,
+          { backgroundColor: tone.fill },
           isPressed && styles.pressedFace,
         ]}
       >
@@ -41,7 +42,7 @@ export function Tile(props: TileProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  edge: { ...StyleSheet.absoluteFill, top: EDGE_HEIGHT },
-  face: { alignItems: 'center', justifyContent: 'center' },
+  edge: { marginTop: EDGE_HEIGHT },
+  face: { top: -EDGE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   pressedFace: { transform: [{ translateY: EDGE_HEIGHT - 1 }] },
 });
