@@ -29,6 +29,9 @@ export const EDITOR_SCENARIOS: Scenario[] = [
       await capture('exercises');
       await tapInOrder(preview, 'מחיקת התחנה');
       await capture('delete-dialog');
+      await stallStorage(preview);
+      await preview.tap(preview.getControl(/^מחיק/, preview.page.getByRole('alertdialog')));
+      await capture('deleting');
     },
   },
   {

@@ -2,7 +2,7 @@ import { BUILT_IN_STATIONS } from '@/data/builtInStations';
 import { getIndexKey, VERSION_KEY } from '@/storage/keys';
 
 import { CHILD_NAME, fillField, goBack, openMapAt, tapInOrder } from '../actions';
-import { createStorageFaultScript } from '../faults';
+import { createStorageFaultScript, stallStorage } from '../faults';
 import { updateStoredValue, writeStoredText } from '../previewStorage';
 import type { Scenario } from '../scenario';
 
@@ -38,6 +38,12 @@ export const JOURNEY_SCENARIOS: Scenario[] = [
       await capture('one-child');
       await tapInOrder(preview, CHILD_NAME);
       await capture('first-station');
+      await tapInOrder(preview, 'החלפת ילד/ה', 'הוספת ילד/ה');
+      await preview.passGate();
+      await fillField(preview, 'שם', 'איתי');
+      await stallStorage(preview);
+      await tapInOrder(preview, 'שמירה');
+      await capture('saving');
     },
   },
   {
