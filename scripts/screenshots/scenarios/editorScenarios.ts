@@ -30,7 +30,7 @@ export const EDITOR_SCENARIOS: Scenario[] = [
       await tapInOrder(preview, 'מחיקת התחנה');
       await capture('delete-dialog');
       await stallStorage(preview);
-      await preview.tap(preview.getControl(/^מחיק/, preview.page.getByRole('alertdialog')));
+      await preview.tap(preview.getControl('מחיקה', preview.page.getByRole('alertdialog')));
       await capture('deleting');
     },
   },
